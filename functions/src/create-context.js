@@ -1,0 +1,16 @@
+import { paymentKinds } from './features.js';
+import { createCheckoutGateway } from './gateways/checkout.js';
+import { createMoneyGateway } from './gateways/money.js';
+import { createOperatorGateway } from './gateways/operator.js';
+import { createSmsGateway } from './gateways/sms.js';
+
+/** Returns the first argument of every handler. `clock` is `{ now() }` in epoch milliseconds. */
+export function createContext({ db, auth, clock, logger, settings }) {
+  const gateways = {
+    sms: createSmsGateway(settings),
+    money: createMoneyGateway(settings),
+    operator: createOperatorGateway(settings),
+    checkout: createCheckoutGateway(settings),
+  };
+  return { db, auth, clock, logger, settings, gateways, paymentKinds };
+}
