@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getRecord, toRecord } from '../runtime/documents.js';
 
 /** Returns the user whose number is `msisdn`, or null. */
@@ -54,6 +56,7 @@ export async function openWalletIfRegistered({ db, clock, gateways }, userId) {
     registeredName,
     displayName: user.displayName || registeredName,
     walletOpenedAt: clock.now(),
+    paymentAlias: randomUUID(),
   };
   await db.doc(`users/${userId}`).update(changes);
   return { ...user, ...changes };
