@@ -1,1 +1,5 @@
-export default {};
+import { operatorCallback } from './operator-callback.js';
+
+export default {
+  endpoints: { operatorCallback },
+};
