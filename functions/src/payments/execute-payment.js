@@ -25,7 +25,7 @@ function assertSamePayload(transaction, payloadHash) {
   }
 }
 
-function assertConfirmedTotal(transaction, expectedTotalXof) {
+export function assertConfirmedTotal(transaction, expectedTotalXof) {
   const totalXof = getTotalXof(transaction);
   if (totalXof !== expectedTotalXof) {
     throw new RequestError(

@@ -5,7 +5,11 @@ import { getReserveEntries } from '../ledger/payment-entries.js';
 import { postEntries } from '../ledger/post-entries.js';
 import { toRecord } from '../runtime/documents.js';
 
-function assertWalletCovers(balance, transaction) {
+export function assertNotFrozen(balance) {
+  if (balance.isFrozen) throw new RequestError('WALLET_FROZEN', 'balance.isFrozen is true');
+}
+
+export function assertSufficientFunds(balance, transaction) {
   const { walletXof } = balance;
   const totalXof = getTotalXof(transaction);
   if (totalXof > walletXof) {
@@ -15,6 +19,10 @@ function assertWalletCovers(balance, transaction) {
       { missingXof: totalXof - walletXof, feeXof: transaction.feeXof },
     );
   }
+}
+
+function assertWithinDailyCap(balance, transaction) {
+  const totalXof = getTotalXof(transaction);
   const remainingXof = getRemainingDailyCap(balance, transaction.createdAt);
   if (totalXof > remainingXof) {
     throw new RequestError(
@@ -38,12 +46,15 @@ export function reservePayment(context, draft) {
     const snapshots = await dbTransaction.getAll(transactionReference, balanceReference);
     const [existingTransaction, balance] = snapshots.map(toRecord);
     if (existingTransaction) return { transaction: existingTransaction, isNew: false };
-    if (balance.isFrozen) throw new RequestError('WALLET_FROZEN', 'balance.isFrozen is true');
+    assertNotFrozen(balance);
 
     // The time is read under the balance lock, so that outflowDay never moves backwards at midnight.
     const transaction = { ...draft, createdAt: clock.now() };
     const isWalletDebit = transaction.fundingSource === 'wallet';
-    if (isWalletDebit) assertWalletCovers(balance, transaction);
+    if (isWalletDebit) {
+      assertSufficientFunds(balance, transaction);
+      assertWithinDailyCap(balance, transaction);
+    }
     await paymentKinds[transaction.operation].reserve?.(context, dbTransaction, transaction);
 
     dbTransaction.create(transactionReference, transaction);

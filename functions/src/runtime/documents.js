@@ -15,12 +15,16 @@ export async function getRecord(db, path) {
   return toRecord(await db.doc(path).get());
 }
 
-/** Yields each document of `query` as a record, reading `pageSize` documents at a time. */
-export async function* iterateRecords(query, pageSize = 200) {
-  let page = await query.limit(pageSize).get();
+/**
+ * Yields each document of `query` as a record, reading `pageSize` documents at a time.
+ * With `dbTransaction`, every page is read inside that Firestore transaction.
+ */
+export async function* iterateRecords(query, pageSize = 200, dbTransaction = null) {
+  const readPage = (pageQuery) => (dbTransaction ? dbTransaction.get(pageQuery) : pageQuery.get());
+  let page = await readPage(query.limit(pageSize));
   yield* page.docs.map(toRecord);
   while (page.size === pageSize) {
-    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+    page = await readPage(query.startAfter(page.docs.at(-1)).limit(pageSize));
     yield* page.docs.map(toRecord);
   }
 }
