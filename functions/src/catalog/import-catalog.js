@@ -1,18 +1,98 @@
 import { catalogCollections } from '../features.js';
+import { toRecord } from '../runtime/documents.js';
+import { CatalogError } from './catalog-error.js';
+import { parseCatalog } from './parse-catalog.js';
+
+// Keeps a commit of the largest records under Firestore's 10 MiB request limit, and its locks short.
+const CHUNK_SIZE = 50;
+
+function splitIntoChunks(items) {
+  return Array.from({ length: Math.ceil(items.length / CHUNK_SIZE) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * CHUNK_SIZE, (chunkIndex + 1) * CHUNK_SIZE),
+  );
+}
+
+/** Returns the stored record or null for each of `paths`. `reader` is `db` or a transaction. */
+async function readRecords(db, reader, paths) {
+  const records = new Map();
+  for (const chunk of splitIntoChunks(paths)) {
+    const snapshots = await reader.getAll(...chunk.map((path) => db.doc(path)));
+    for (const snapshot of snapshots) records.set(snapshot.ref.path, toRecord(snapshot));
+  }
+  return records;
+}
+
+function readInventoryRecords(db, reader, entries) {
+  const inventoryEntries = entries.filter(({ definition }) => definition.mergeRecord);
+  const paths = inventoryEntries.map(({ path }) => path);
+  return readRecords(db, reader, paths);
+}
+
+function getMergedRecord({ definition, path, record }, storedRecords) {
+  return definition.mergeRecord?.(record, storedRecords.get(path)) ?? record;
+}
+
+function listReferences({ definition, location, record }) {
+  return Object.entries(definition.references ?? {}).flatMap(([field, collectionName]) => {
+    const ids = [record?.[field] ?? []].flat();
+    return ids.map((id) => ({ location, field, path: `${collectionName}/${id}` }));
+  });
+}
+
+async function findReferenceFaults(db, entries) {
+  const importedPaths = new Set(entries.map(({ path }) => path));
+  const references = entries.flatMap(listReferences).filter(({ path }) => !importedPaths.has(path));
+  const storedRecords = await readRecords(db, db, [...new Set(references.map(({ path }) => path))]);
+  return references
+    .filter(({ path }) => !storedRecords.get(path))
+    .map(({ path, ...fault }) => ({ ...fault, message: `${path} is neither imported nor stored` }));
+}
+
+async function findMergeFaults(db, entries) {
+  const validEntries = entries.filter(({ record }) => record);
+  const storedRecords = await readInventoryRecords(db, db, validEntries);
+  return validEntries.flatMap((entry) => {
+    try {
+      getMergedRecord(entry, storedRecords);
+      return [];
+    } catch (error) {
+      return [{ location: entry.location, field: error.details?.field, message: error.message }];
+    }
+  });
+}
+
+function writeEntries(db, entries) {
+  return db.runTransaction(async (dbTransaction) => {
+    const storedRecords = await readInventoryRecords(db, dbTransaction, entries);
+    for (const entry of entries) {
+      const { id, ...data } = getMergedRecord(entry, storedRecords);
+      dbTransaction.set(db.doc(entry.path), data);
+    }
+  });
+}
 
 /**
- * Validates `catalog`, which maps collection names to arrays of records, then writes it.
- * Each entry of `catalogCollections` is `{ schema, mergeRecord?(record, storedRecord) }`. A collection
- * with inventory defines `mergeRecord`, which runs in a transaction and keeps what was sold.
+ * Validates `catalog`, which maps collection names to arrays of records, then writes it unless
+ * `isDryRun`. Resolves to the record count of each collection. On any fault it throws a CatalogError
+ * and writes nothing. Chunks commit one at a time, so an interrupted import is completed by a rerun.
+ *
+ * Each entry of `catalogCollections` is `{ schema, mergeRecord?(record, storedRecord), references? }`.
+ * A collection with inventory defines `mergeRecord`, which runs in a transaction and keeps what was
+ * sold; it throws to refuse a record. `references` maps a field of one or more ids to their collection.
  */
-export async function importCatalog({ db }, catalog) {
-  const batch = db.batch();
-  for (const [collectionName, records] of Object.entries(catalog)) {
-    const { schema, mergeRecord = (record) => record } = catalogCollections[collectionName];
-    for (const record of records) {
-      const { id, ...data } = mergeRecord(schema.parse(record), null);
-      batch.set(db.doc(`${collectionName}/${id}`), data);
-    }
+export async function importCatalog({ db }, catalog, { isDryRun, requiresTls } = {}) {
+  const { entries, faults: formatFaults } = parseCatalog(catalogCollections, catalog, {
+    requiresTls,
+  });
+  const faults = [
+    ...formatFaults,
+    ...(await findReferenceFaults(db, entries)),
+    ...(await findMergeFaults(db, entries)),
+  ];
+  if (faults.length > 0) throw new CatalogError(faults);
+
+  if (!isDryRun) {
+    for (const chunk of splitIntoChunks(entries)) await writeEntries(db, chunk);
   }
-  await batch.commit();
+  return Object.fromEntries(Object.entries(catalog).map(([name, { length }]) => [name, length]));
 }
