@@ -47,6 +47,7 @@ async function admitPayment(context, { id, operation, payloadHash, user, input }
   const draft = createTransactionRecord({ id, operation, payloadHash, user, quote, nowMs });
   assertWalletExists(user, draft);
   assertConfirmedTotal(draft, input.expectedTotalXof);
+  await context.paymentKinds[operation].precheck?.(context, draft);
   if (requiresAuthorization(draft.fundingSource)) await authorizeUser(context, user.id, input);
   return reservePayment(context, draft);
 }

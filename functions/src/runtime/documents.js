@@ -32,11 +32,13 @@ export async function* iterateRecords(query, pageSize = 200, dbTransaction = nul
 /**
  * Applies `computeChanges(data)` to one document with compare-and-swap, and returns the changes.
  * `data` is undefined for a missing document. Concurrent callers are serialized without a lock.
+ * If `computeChanges` returns null, nothing is written.
  */
 export async function updateAtomically(reference, computeChanges) {
   for (let attempt = 0; attempt < MAX_UPDATE_ATTEMPTS; attempt += 1) {
     const snapshot = await reference.get();
     const changes = await computeChanges(snapshot.data());
+    if (changes === null) return null;
     try {
       await (snapshot.exists
         ? reference.update(changes, { lastUpdateTime: snapshot.updateTime })
