@@ -10,7 +10,7 @@ export function createContext({ db, auth, clock, logger, settings }) {
     sms: createSmsGateway(settings),
     money: createMoneyGateway(settings),
     operator: createOperatorGateway(settings),
-    checkout: createCheckoutGateway(settings),
+    checkout: createCheckoutGateway(settings, clock),
   };
   return { db, auth, clock, logger, settings, gateways, paymentKinds };
 }
