@@ -70,6 +70,7 @@ service cloud.firestore {
 
     // Catalog: every user reads, and only the server writes.
     match /passes/{passId} { allow read: if hasVerifiedPin(); }
+    match /dataVolumes/{volumeId} { allow read: if hasVerifiedPin(); }
 
     match /billers/{billerId} { allow read: if hasVerifiedPin(); }
 

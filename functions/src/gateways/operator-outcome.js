@@ -24,6 +24,7 @@ export function parseOperatorOutcome(resource) {
   return {
     state,
     partnerReference: resource.id,
+    completedAt: Date.parse(resource.completionDate ?? resource.confirmationDate) || null,
     characteristics: parseCharacteristics(product?.productCharacteristic),
   };
 }
