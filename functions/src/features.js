@@ -6,9 +6,21 @@ import content from './marketplace/content.js';
 import shop from './marketplace/shop.js';
 import payments from './payments/index.js';
 import requests from './requests/index.js';
+import statements from './statements/index.js';
 import wallet from './wallet/index.js';
 
-const FEATURES = [auth, payments, line, wallet, bills, checkout, shop, content, requests];
+const FEATURES = [
+  auth,
+  payments,
+  line,
+  wallet,
+  bills,
+  checkout,
+  shop,
+  content,
+  requests,
+  statements,
+];
 
 function mergeSection(sectionName) {
   return Object.assign({}, ...FEATURES.map((feature) => feature[sectionName]));

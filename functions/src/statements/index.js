@@ -1,0 +1,5 @@
+import { getStatement } from './get-statement.js';
+
+export default {
+  callables: { getStatement },
+};
