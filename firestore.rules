@@ -56,6 +56,11 @@ service cloud.firestore {
     // Money and paid features: the owner reads, and only the server writes.
     match /balances/{userId} { allow get: if isDocumentOwner(userId); }
     match /transactions/{transactionId} { allow read: if ownsStoredDocument(); }
+    match /monthlySummaries/{summaryId} { allow read: if ownsStoredDocument(); }
+    match /moneyRequests/{moneyRequestId} {
+      allow read: if isDocumentOwner(resource.data.requesterUserId)
+        || isDocumentOwner(resource.data.payerUserId);
+    }
 
     match /subscriptions/{subscriptionId} { allow read: if ownsStoredDocument(); }
     match /usage/{recordId} { allow read: if ownsStoredDocument(); }

@@ -1,5 +1,6 @@
 import { getSendFee, MIN_TRANSFER_XOF } from '../domain/fees.js';
 import { getWalletAccount } from '../ledger/accounts.js';
+import { cancelReturnRequest } from '../requests/request-return.js';
 import { amountSchema, msisdnSchema } from '../runtime/schemas.js';
 import { getRecipient } from './recipients.js';
 
@@ -30,4 +31,6 @@ export const transferKind = {
     debitParty: { msisdn: transaction.userMsisdn },
     creditParty: { msisdn: transaction.counterpartyMsisdn },
   }),
+
+  revoke: cancelReturnRequest,
 };
