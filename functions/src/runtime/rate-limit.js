@@ -7,11 +7,12 @@ const LOOKUP_LIMIT = { name: 'lookup', maxCount: 60, windowMs: HOUR_MS };
 
 /**
  * Counts one call by `subject` against `limit`, or throws RATE_LIMITED with `retryAt`.
+ * Returns the number of calls that remain in the window.
  * A window starts at its first call. The document id is keyed, so it reveals no number or address.
  */
 export async function consumeRateLimit({ db, clock, settings }, limit, subject) {
   const documentId = computeHmac(settings.hashSecret, `${limit.name}:${subject}`);
-  await updateAtomically(db.doc(`rateLimits/${documentId}`), (counter) => {
+  const { count } = await updateAtomically(db.doc(`rateLimits/${documentId}`), (counter) => {
     const nowMs = clock.now();
     if (!counter || nowMs >= counter.resetAt) {
       const resetAt = nowMs + limit.windowMs;
@@ -24,6 +25,7 @@ export async function consumeRateLimit({ db, clock, settings }, limit, subject) 
     }
     return { count: counter.count + 1 };
   });
+  return limit.maxCount - count;
 }
 
 /** Counts one name, merchant or invoice lookup, so that a user cannot enumerate them. */
