@@ -10,6 +10,8 @@ export function createSimRegistry() {
   return {
     setName: (msisdn, name) => names.set(msisdn, name),
 
+    getIdentityNumber: (msisdn) => `CI0${msisdn.slice(-8)}`,
+
     getName(msisdn) {
       if (names.has(msisdn)) return names.get(msisdn);
       const number = Number(msisdn.slice(-8));

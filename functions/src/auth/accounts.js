@@ -32,6 +32,7 @@ export async function getOrCreateUser(context, { msisdn, language }) {
     language,
     hasWallet: false,
     biometricsEnabled: false,
+    pinResetEffectiveAt: null,
     createdAt: clock.now(),
   };
   // The line fields are null until the operator has been read.

@@ -5,6 +5,7 @@ import { RequestError } from '../domain/request-error.js';
 import { getRecord, updateAtomically } from '../runtime/documents.js';
 import { computeSha256, isSameSecret } from '../runtime/hashes.js';
 import { pinSchema } from '../runtime/schemas.js';
+import { assertNotSuspended, cancelPendingReset, completeResetIfDue } from './pending-reset.js';
 import { matchesPinHash } from './pin-hash.js';
 
 export const CREDENTIAL_FIELDS = {
@@ -23,21 +24,34 @@ function countFailure({ failureCount }, nowMs) {
   return { failureCount: 0, lockedUntil: nowMs + PIN_LOCK_DURATION_MS };
 }
 
+/** Returns the PIN document that applies now, or throws if it accepts no credential. */
+async function getUsablePinRecord(context, userId, storedRecord) {
+  if (!storedRecord) throw new RequestError('PIN_NOT_SET', 'user has no PIN document');
+  assertNotSuspended(storedRecord);
+  const pinRecord = await completeResetIfDue(context, userId, storedRecord);
+  assertUnlocked(pinRecord, context.clock.now());
+  return pinRecord;
+}
+
 /**
- * Checks `pin` against the one failure counter that all callables share. A correct PIN also writes
- * the document, which orders it among concurrent guesses so that it cannot bypass a lock.
+ * Runs `matchesRecord(pinRecord)` under the one failure counter that all callables share. A match
+ * also writes the document, which orders it among concurrent guesses so that it cannot bypass a
+ * lock. A match cancels a pending reset, because it proves that the PIN is not forgotten.
  */
-export async function checkPin(context, userId, pin) {
+export async function checkPinAttempt(context, userId, matchesRecord) {
   const { db, clock } = context;
+  let pinRecord;
   let isCorrect;
-  const changes = await updateAtomically(db.doc(`pins/${userId}`), async (pinRecord) => {
-    if (!pinRecord) throw new RequestError('PIN_NOT_SET', 'user has no PIN document');
-    assertUnlocked(pinRecord, clock.now());
-    isCorrect = await matchesPinHash(context, pin, pinRecord);
+  const changes = await updateAtomically(db.doc(`pins/${userId}`), async (storedRecord) => {
+    pinRecord = await getUsablePinRecord(context, userId, storedRecord);
+    isCorrect = await matchesRecord(pinRecord);
     const counters = isCorrect ? { failureCount: 0 } : countFailure(pinRecord, clock.now());
     return { ...counters, checkCount: pinRecord.checkCount + 1 };
   });
-  if (isCorrect) return;
+  if (isCorrect) {
+    if (pinRecord.pendingReset) await cancelPendingReset(context, userId);
+    return;
+  }
 
   assertUnlocked(changes, clock.now());
   const remainingAttempts = MAX_PIN_FAILURES - changes.failureCount;
@@ -46,9 +60,14 @@ export async function checkPin(context, userId, pin) {
   });
 }
 
-async function checkDeviceCredential({ db, clock }, userId, deviceCredential) {
-  const pinRecord = await getRecord(db, `pins/${userId}`);
-  assertUnlocked(pinRecord, clock.now());
+/** Resolves if `pin` is the user's PIN, and counts a failure and throws otherwise. */
+export function checkPin(context, userId, pin) {
+  return checkPinAttempt(context, userId, (pinRecord) => matchesPinHash(context, pin, pinRecord));
+}
+
+async function checkDeviceCredential(context, userId, deviceCredential) {
+  const storedRecord = await getRecord(context.db, `pins/${userId}`);
+  const pinRecord = await getUsablePinRecord(context, userId, storedRecord);
   if (!isSameSecret(computeSha256(deviceCredential), pinRecord.deviceCredentialHash ?? '')) {
     throw new RequestError('INVALID_DEVICE_CREDENTIAL', 'deviceCredential is revoked or unknown');
   }

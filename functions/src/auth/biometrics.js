@@ -5,14 +5,12 @@ import { z } from 'zod';
 import { computeSha256 } from '../runtime/hashes.js';
 import { pinSchema } from '../runtime/schemas.js';
 import { checkPin } from './authorize-user.js';
+import { writeDeviceCredentialHash } from './device-credential.js';
 
-/** Stores the hash of the user's one device credential. Null revokes it. */
-export function storeDeviceCredentialHash({ db }, userId, deviceCredentialHash) {
-  return db
-    .batch()
-    .update(db.doc(`pins/${userId}`), { deviceCredentialHash })
-    .update(db.doc(`users/${userId}`), { biometricsEnabled: deviceCredentialHash !== null })
-    .commit();
+function storeDeviceCredentialHash(context, userId, deviceCredentialHash) {
+  const batch = context.db.batch();
+  writeDeviceCredentialHash(context, batch, userId, deviceCredentialHash);
+  return batch.commit();
 }
 
 /** Issues the credential that the phone keeps behind its biometric prompt. */

@@ -1,5 +1,8 @@
 import { disableBiometrics, enableBiometrics } from './biometrics.js';
-import { openWallet, setPin, verifyPin } from './pin.js';
+import { changePin } from './change-pin.js';
+import { completePinResets } from './pending-reset.js';
+import { getPinStatus, openWallet, setPin, verifyPin } from './pin.js';
+import { cancelPinReset, requestPinReset, requestPinResetCode } from './pin-reset.js';
 import { requestCode, verifyCode } from './sign-in.js';
 
 export default {
@@ -8,8 +11,14 @@ export default {
     verifyCode,
     setPin,
     verifyPin,
+    getPinStatus,
+    changePin,
+    requestPinResetCode,
+    requestPinReset,
+    cancelPinReset,
     openWallet,
     enableBiometrics,
     disableBiometrics,
   },
+  jobs: { completePinResets },
 };

@@ -18,6 +18,9 @@ export const setPin = {
   schema: z.object({ pin: pinSchema }),
 
   async handle(context, { userId, input }) {
+    const balance = await getRecord(context.db, `balances/${userId}`);
+    if (balance.isFrozen) throw new RequestError('WALLET_FROZEN', 'balance.isFrozen is true');
+
     const [user, pinHash] = await Promise.all([
       openWalletIfRegistered(context, userId),
       createPinHash(context, input.pin),
@@ -37,6 +40,25 @@ export const verifyPin = {
   async handle(context, { userId, input }) {
     await checkPin(context, userId, input.pin);
     return createVerifiedSession(context, await getRecord(context.db, `users/${userId}`));
+  },
+};
+
+/** Returns what a PIN screen shows before the PIN is entered. `pinRecord` is null without a PIN. */
+export function toPinStatus(pinRecord) {
+  return {
+    hasPin: pinRecord !== null,
+    lockedUntil: pinRecord?.lockedUntil ?? 0,
+    pinResetEffectiveAt: pinRecord?.pendingReset?.effectiveAt ?? null,
+    isSuspended: pinRecord?.isSuspended ?? false,
+  };
+}
+
+export const getPinStatus = {
+  access: 'authenticated',
+  schema: z.object({}),
+
+  async handle({ db }, { userId }) {
+    return toPinStatus(await getRecord(db, `pins/${userId}`));
   },
 };
 

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { getRecord } from '../runtime/documents.js';
 import { languageSchema, msisdnSchema } from '../runtime/schemas.js';
 import { getOrCreateUser } from './accounts.js';
-import { consumeSignInCode, sendSignInCode } from './sign-in-code.js';
+import { toPinStatus } from './pin.js';
+import { sendSecurityNotice } from './security-notices.js';
+import { checkSmsCode, sendSmsCode, smsCodeSchema } from './sms-code.js';
 
 const NUMBER_FIELDS = { msisdn: msisdnSchema, language: languageSchema.default('fr') };
 
@@ -12,7 +14,7 @@ export const requestCode = {
   schema: z.object(NUMBER_FIELDS),
 
   async handle(context, { input, sourceAddress }) {
-    await sendSignInCode(context, { ...input, sourceAddress });
+    await sendSmsCode(context, 'signIn', { ...input, sourceAddress });
     return {};
   },
 };
@@ -20,15 +22,16 @@ export const requestCode = {
 /** Returns a custom token without the `pinVerified` claim: it gives access to no private data. */
 export const verifyCode = {
   access: 'public',
-  schema: z.object({ ...NUMBER_FIELDS, code: z.string().regex(/^\d{6}$/, 'INVALID_CODE') }),
+  schema: z.object({ ...NUMBER_FIELDS, code: smsCodeSchema }),
 
   async handle(context, { input }) {
-    await consumeSignInCode(context, input.msisdn, input.code);
+    await checkSmsCode(context, 'signIn', input);
     const user = await getOrCreateUser(context, input);
     const [token, pinRecord] = await Promise.all([
       context.auth.createCustomToken(user.id),
       getRecord(context.db, `pins/${user.id}`),
     ]);
-    return { token, hasPin: pinRecord !== null };
+    if (pinRecord) await sendSecurityNotice(context, user.id, 'signIn');
+    return { token, ...toPinStatus(pinRecord) };
   },
 };

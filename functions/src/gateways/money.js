@@ -64,6 +64,20 @@ export function createMoneyGateway({ money, gatewayTimeoutMs, functionsBaseUrl }
       return postRequest(path, deriveUuid(`refund:${id}`), { type: 'reversal' });
     },
 
+    /** Returns the identity document numbers of the holder of `msisdn`; none if it is unknown. */
+    async fetchIdentityNumbers(msisdn) {
+      const reply = await sendRequest('GET', `/accounts/msisdn@${encodeURIComponent(msisdn)}`);
+      if (isUnknownIdentifier(reply)) return [];
+      if (!Array.isArray(reply.body.identity)) {
+        throw createUnavailableError('money', `account has no identity, status ${reply.status}`);
+      }
+      return reply.body.identity
+        .filter(({ accountRelationship }) => accountRelationship === 'accountholder')
+        .flatMap(({ identityKyc }) => identityKyc?.idDocument ?? [])
+        .map(({ idNumber }) => idNumber)
+        .filter((idNumber) => typeof idNumber === 'string');
+    },
+
     /** Returns the holder's name of the account with these `identifiers`, or null if it is unknown. */
     async fetchAccountName(identifiers) {
       const accountId = toParty(identifiers)
