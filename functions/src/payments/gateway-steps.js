@@ -8,7 +8,8 @@ function getGatewayRoute({ gateways, paymentKinds }, transaction) {
 
 /**
  * Applies a gateway's `outcome` to `transaction`: `{ state, reason?, partnerReference?, details? }`.
- * A pending outcome changes only `details`. A reversal that arrives first settles, then reverses.
+ * A pending outcome changes only `details`. A reversal that arrives first settles, then reverses;
+ * `fulfill` then gets `isReversed`, so that it can withhold what cannot be revoked.
  */
 export async function applyOutcome(context, transaction, outcome) {
   if (outcome.state === 'succeeded' || outcome.state === 'failed') {
@@ -17,7 +18,11 @@ export async function applyOutcome(context, transaction, outcome) {
     return settled;
   }
   if (outcome.state === 'reversed') {
-    await settlePayment(context, transaction.id, { ...outcome, state: 'succeeded' });
+    await settlePayment(context, transaction.id, {
+      ...outcome,
+      state: 'succeeded',
+      isReversed: true,
+    });
     return reversePayment(context, transaction.id, outcome.cause ?? 'partner_refund');
   }
   if (!outcome.details) return transaction;
