@@ -11,10 +11,12 @@ const BATCH_SIZE = 500;
 /** Returns each of `events` that `days` does not count yet, once, with its `key`. */
 function selectNewEvents(events, days) {
   const countedKeys = getEventKeys(days);
-  const eventsByKey = Map.groupBy(events, ({ id }) => computeSha256(id).slice(0, 12));
-  return [...eventsByKey]
-    .filter(([key]) => !countedKeys.has(key))
-    .map(([key, [event]]) => ({ ...event, key }));
+  const newEvents = new Map();
+  for (const event of events) {
+    const key = computeSha256(event.id).slice(0, 12);
+    if (!countedKeys.has(key)) newEvents.set(key, { ...event, key });
+  }
+  return [...newEvents.values()];
 }
 
 function toUsageRecord(userId, { service, at, quantity, costXof, label, passId }) {
