@@ -1,0 +1,108 @@
+import { z } from 'zod';
+
+import {
+  createPurchaseQuote,
+  createPurchaseRequest,
+  purchaseFundingSchema,
+} from '../../checkout/purchase-funding.js';
+import { formatDeliveryAddress, parseDeliveryAddress } from '../../domain/delivery-address.js';
+import { RequestError } from '../../domain/request-error.js';
+import { isOrderCancellable } from '../../domain/store.js';
+import { getPartnerAccount } from '../../ledger/accounts.js';
+import { toRecord } from '../../runtime/documents.js';
+import { setOrderState } from './orders.js';
+import { createOrderItem, getOrderTerms, orderItemsSchema } from './quote-order.js';
+import { assertInStock, readProducts, releaseStock, reserveStock } from './stock.js';
+
+export const BUYER_CANCELLATION_CAUSE = 'order_cancelled';
+
+const STORE_SELLER_ID = 'tama-store';
+const STORE_NAMES = { fr: 'Boutique Tama', en: 'Tama Store' };
+
+const addressSchema = z
+  .partialRecord(z.enum(['commune', 'neighborhood', 'landmark', 'phone']), z.string().max(500))
+  .transform((values, refinementContext) => {
+    const { ok, address, reason, field } = parseDeliveryAddress(values);
+    if (!ok) refinementContext.addIssue({ code: 'custom', message: reason, path: [field] });
+    return address;
+  });
+
+function createOrderRecord(transaction) {
+  const { id, userId, userName, reference, fundingSource, amountXof, createdAt } = transaction;
+  const { items, subtotalXof, deliveryFeeXof, delivery, expectedDeliveryAt } = transaction.details;
+  return {
+    userId,
+    transactionId: id,
+    reference,
+    fundingSource,
+    items,
+    subtotalXof,
+    deliveryFeeXof,
+    totalXof: amountXof,
+    address: formatDeliveryAddress(delivery),
+    delivery,
+    recipientName: userName,
+    expectedDeliveryAt,
+    state: 'placed',
+    timeline: [{ state: 'placed', at: createdAt }],
+    createdAt,
+  };
+}
+
+/** An order has the id of its Transaction. It is 'placed' while that Transaction is pending. */
+export const placeOrderKind = {
+  operation: 'placeOrder',
+  inputFields: {
+    items: orderItemsSchema,
+    address: addressSchema,
+    fundingSource: purchaseFundingSchema,
+  },
+
+  async createQuote(context, { user, input }) {
+    const snapshots = await readProducts(context, context.db, input.items);
+    assertInStock(input.items, snapshots);
+    const items = input.items.map(({ qty }, index) => createOrderItem(snapshots[index], qty));
+    const { totalXof, ...terms } = getOrderTerms(context, items, input.address.commune);
+    // The delivery fee is part of amountXof, because a reversal keeps feeXof.
+    return createPurchaseQuote(context, user, {
+      fundingSource: input.fundingSource,
+      amountXof: totalXof,
+      counterparty: STORE_NAMES[user.language],
+      payeeAccount: getPartnerAccount(STORE_SELLER_ID),
+      details: { items, ...terms, delivery: input.address },
+    });
+  },
+
+  createGatewayRequest: (transaction) => createPurchaseRequest(transaction, STORE_SELLER_ID),
+
+  async reserve(context, dbTransaction, transaction) {
+    await reserveStock(context, dbTransaction, transaction.details.items);
+    dbTransaction.create(
+      context.db.doc(`orders/${transaction.id}`),
+      createOrderRecord(transaction),
+    );
+  },
+
+  fulfill(context, dbTransaction, { id }) {
+    setOrderState(context, dbTransaction, id, { state: 'paid' });
+  },
+
+  async release(context, dbTransaction, { id, details }) {
+    await releaseStock(context, dbTransaction, details.items);
+    setOrderState(context, dbTransaction, id, {
+      state: 'cancelled',
+      cancelCause: 'payment_failed',
+    });
+  },
+
+  /** A partner can reverse an order that has shipped. Its units have left, so they are not restocked. */
+  async revoke(context, dbTransaction, { id }, cause) {
+    const order = toRecord(await dbTransaction.get(context.db.doc(`orders/${id}`)));
+    if (isOrderCancellable(order)) {
+      await releaseStock(context, dbTransaction, order.items);
+    } else if (cause === BUYER_CANCELLATION_CAUSE) {
+      throw new RequestError('ORDER_ALREADY_SHIPPED', `order state is ${order.state}`);
+    }
+    setOrderState(context, dbTransaction, id, { state: 'cancelled', cancelCause: cause });
+  },
+};
