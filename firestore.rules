@@ -85,6 +85,7 @@ service cloud.firestore {
 
     match /matches/{matchId} { allow read: if hasVerifiedPin(); }
     match /articles/{articleId} { allow read: if hasVerifiedPin(); }
+    match /ecardProducts/{productId} { allow read: if hasVerifiedPin(); }
     match /tvPlans/{planId} { allow read: if hasVerifiedPin(); }
   }
 }

@@ -1,0 +1,51 @@
+/** Fictional leagues. Each has the same even number of teams. */
+export const LEAGUES = [
+  {
+    id: 'national',
+    name: { fr: 'Championnat national', en: 'National League' },
+    teams: [
+      'Lagune FC',
+      'Étoile du Bandama',
+      'Racing des Cascades',
+      'US Cacao',
+      'Olympique du Poro',
+      'Espoir de la Comoé',
+      'Stade du Littoral',
+      'Calaos FC',
+      'Union des Collines',
+      'AS Savane',
+    ],
+  },
+  {
+    id: 'west-cup',
+    name: { fr: 'Coupe de l’Ouest', en: 'Western Cup' },
+    teams: [
+      'Harmattan SC',
+      'Volta Rangers',
+      'Dynamo du Sahel',
+      'Atlantique FC',
+      'Lions du Fouta',
+      'Gold Coast City',
+      'AS Trois Fleuves',
+      'Delta Mariners',
+      'Sporting Baobab',
+      'Cap Ouest United',
+    ],
+  },
+  {
+    id: 'women',
+    name: { fr: 'Ligue féminine', en: 'Women’s League' },
+    teams: [
+      'Amazones du Banco',
+      'Perles d’Ébrié',
+      'Gazelles du Nord',
+      'Reines du Bélier',
+      'Hirondelles FC',
+      'AS Flamboyants',
+      'Sirènes d’Assinie',
+      'Panthères de Taï',
+      'Étincelles FC',
+      'US Hibiscus',
+    ],
+  },
+];
