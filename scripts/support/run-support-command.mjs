@@ -7,13 +7,14 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { RequestError } from '../../functions/src/domain/request-error.js';
 import { paymentKinds } from '../../functions/src/features.js';
 
-const OPTIONS = { project: { type: 'string' }, 'dry-run': { type: 'boolean', default: false } };
+const OPTIONS = { 'dry-run': { type: 'boolean', default: false } };
 
 function parseCommandLine() {
   try {
     const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
-    if (!values.project || positionals.length !== 1) return null;
-    return { projectId: values.project, argument: positionals[0], isDryRun: values['dry-run'] };
+    const projectId = process.env.GOOGLE_CLOUD_PROJECT;
+    if (!projectId || positionals.length !== 1) return null;
+    return { projectId, argument: positionals[0], isDryRun: values['dry-run'] };
   } catch (error) {
     console.error(error.message);
     return null;
@@ -34,7 +35,7 @@ function createSupportContext(projectId) {
 export async function runSupportCommand({ argumentName, execute }) {
   const commandLine = parseCommandLine();
   if (!commandLine) {
-    console.error(`Arguments: --project <project id> [--dry-run] <${argumentName}>`);
+    console.error(`Usage: set GOOGLE_CLOUD_PROJECT, and pass [--dry-run] <${argumentName}>`);
     process.exitCode = 2;
     return;
   }
@@ -42,7 +43,7 @@ export async function runSupportCommand({ argumentName, execute }) {
   const { projectId, argument, isDryRun } = commandLine;
   try {
     const summary = await execute(createSupportContext(projectId), argument, isDryRun);
-    console.log(JSON.stringify(summary, null, 2));
+    console.log(JSON.stringify({ projectId, ...summary }, null, 2));
     console.log(isDryRun ? 'Dry run: nothing was written.' : 'Done.');
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;

@@ -14,8 +14,9 @@ const { projectId } = backend.connection;
 const projectAuth = getAuth(initializeApp({ projectId }, 'support-scripts'));
 
 function runSupportScript(name, ...args) {
-  const nodeArgs = [`scripts/support/${name}.mjs`, '--project', projectId, ...args];
-  return promisify(execFile)(process.execPath, nodeArgs, { cwd: ROOT_DIRECTORY });
+  const nodeArgs = [`scripts/support/${name}.mjs`, ...args];
+  const env = { ...process.env, GOOGLE_CLOUD_PROJECT: projectId };
+  return promisify(execFile)(process.execPath, nodeArgs, { cwd: ROOT_DIRECTORY, env });
 }
 
 // A script uses one project for Firestore and Auth; the test backend keeps its users in another.
@@ -72,6 +73,6 @@ test('a refusal prints its reason and exits with code 1', async () => {
 test('a misspelled option prints the usage and exits with code 2', async () => {
   await assert.rejects(runSupportScript('freeze-wallet', '--dryrun', '0700000098'), {
     code: 2,
-    stderr: /Arguments: --project/,
+    stderr: /Usage: /,
   });
 });
