@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../../../../functions/src/domain/time.js';
-import { getArtworkUrl } from '../../simulator/artwork-routes.mjs';
+import { getArtworkUrl } from '../../artwork/routes.mjs';
 import { ECARD_PRODUCTS } from './samples/ecard-products.mjs';
 import { NEWS } from './samples/news.mjs';
 import { PLAYLISTS } from './samples/playlists.mjs';

@@ -1,4 +1,4 @@
-import { addArtworkRoutes } from '../../simulator/artwork-routes.mjs';
+import { addArtworkRoutes } from '../../artwork/routes.mjs';
 import { ARTICLE_ARTWORK } from './artwork/articles.mjs';
 import { ECARD_ARTWORK } from './artwork/ecards.mjs';
 import { TV_ARTWORK } from './artwork/tv-plans.mjs';

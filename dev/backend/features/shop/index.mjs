@@ -1,5 +1,7 @@
+import { addArtworkRoutes } from '../../artwork/routes.mjs';
 import * as actions from './actions.mjs';
-import { createArtworkRouter } from './artwork/router.mjs';
+import { EVENT_ARTWORK } from './artwork/events.mjs';
+import { PRODUCT_ARTWORK } from './artwork/products.mjs';
 import { createShopCatalog } from './catalog.mjs';
 import { seedTicketsAndOrders } from './seed.mjs';
 
@@ -11,7 +13,7 @@ export default {
   seed: seedTicketsAndOrders,
 
   extendSimulator(simulator) {
-    simulator.publicApp.use(createArtworkRouter());
+    addArtworkRoutes(simulator, { ...EVENT_ARTWORK, ...PRODUCT_ARTWORK });
   },
 
   consoleForms: [

@@ -6,7 +6,7 @@ import {
   drawRectangle,
   drawSeries,
   drawShape,
-} from './shapes.mjs';
+} from '../../../artwork/shapes.mjs';
 
 // The app writes white text over the left and lower parts, so each motif stays in the upper right.
 function createPoster(background, elements) {

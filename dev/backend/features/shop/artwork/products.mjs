@@ -6,7 +6,7 @@ import {
   drawRectangle,
   drawSeries,
   drawShape,
-} from './shapes.mjs';
+} from '../../../artwork/shapes.mjs';
 
 const INK = '#111827';
 const WHITE = '#ffffff';

@@ -4,6 +4,10 @@ export function drawCircle(x, y, radius, fill) {
   return `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}"/>`;
 }
 
+export function drawEllipse(x, y, radiusX, radiusY, fill) {
+  return `<ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}" fill="${fill}"/>`;
+}
+
 export function drawRectangle(x, y, width, height, fill, radius = 0) {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 }
@@ -18,7 +22,7 @@ export function drawLine(path, stroke, width) {
 }
 
 export function drawGroup(transform, elements) {
-  return `<g transform="${transform}">${elements.flat(2).join('')}</g>`;
+  return `<g transform="${transform}">${elements.flat(Infinity).join('')}</g>`;
 }
 
 /** Returns `drawElement(index)` for each index below `count`. */
@@ -29,6 +33,8 @@ export function drawSeries(count, drawElement) {
 /** Returns an SVG document that shows `elements` on `background`. */
 export function createSvg(width, height, background, elements) {
   const size = `width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"`;
-  const content = [drawRectangle(0, 0, width, height, background), ...elements.flat(2)].join('');
+  const content = [drawRectangle(0, 0, width, height, background), ...elements.flat(Infinity)].join(
+    '',
+  );
   return `<svg xmlns="http://www.w3.org/2000/svg" ${size}>${content}</svg>`;
 }
