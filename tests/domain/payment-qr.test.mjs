@@ -8,7 +8,7 @@ import {
   isDynamicPaymentQr,
   parsePaymentQr,
 } from '@tama/functions/domain/payment-qr';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const PROPERTY_OPTIONS = { seed: 952, numRuns: 2000 };
 const ALIAS = '6f1d2c3b-8a47-4e59-b0c1-2d3e4f5a6b7c';
