@@ -66,6 +66,7 @@ service cloud.firestore {
     match /usage/{recordId} { allow read: if ownsStoredDocument(); }
 
     match /loans/{loanId} { allow read: if ownsStoredDocument(); }
+    match /billerAccounts/{accountId} { allow read: if ownsStoredDocument(); }
 
     match /tickets/{ticketId} { allow read: if ownsStoredDocument(); }
     match /orders/{orderId} { allow read: if ownsStoredDocument(); }

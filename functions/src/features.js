@@ -2,6 +2,7 @@ import auth from './auth/index.js';
 import bills from './bills/index.js';
 import checkout from './checkout/index.js';
 import line from './line/index.js';
+import loans from './loans/index.js';
 import content from './marketplace/content.js';
 import shop from './marketplace/shop.js';
 import payments from './payments/index.js';
@@ -14,6 +15,7 @@ const FEATURES = [
   payments,
   line,
   wallet,
+  loans,
   bills,
   checkout,
   shop,

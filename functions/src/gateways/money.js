@@ -12,7 +12,7 @@ function toParty(identifiers) {
   return Object.entries(identifiers).map(([key, value]) => ({ key, value }));
 }
 
-/** Creates the GSMA Mobile Money API 1.2 client. See docs/partners.md for the contract. */
+/** Creates the GSMA Mobile Money API 1.2 client. See docs/partners/money.md for the contract. */
 export function createMoneyGateway({ money, gatewayTimeoutMs, functionsBaseUrl }) {
   const sendRequest = createHttpClient('money', money, gatewayTimeoutMs);
 
@@ -44,13 +44,14 @@ export function createMoneyGateway({ money, gatewayTimeoutMs, functionsBaseUrl }
   }
 
   return {
-    /** `request` is `{ type, debitParty, creditParty }`; a party maps identifier types to values. */
-    submitPayment(transaction, { type, debitParty, creditParty }) {
+    /** `request` is `{ type, debitParty, creditParty, metadata? }`; the last three map keys to values. */
+    submitPayment(transaction, { type, debitParty, creditParty, metadata }) {
       const body = {
         amount: String(transaction.amountXof),
         currency: 'XOF',
         debitParty: toParty(debitParty),
         creditParty: toParty(creditParty),
+        metadata: metadata && toParty(metadata),
         requestingOrganisationTransactionReference: transaction.reference,
       };
       const headers = { 'X-Callback-URL': `${functionsBaseUrl}/moneyCallback` };

@@ -1,0 +1,71 @@
+import { RequestError } from '../domain/request-error.js';
+import { getPartnerAccount } from '../ledger/accounts.js';
+import { amountSchema } from '../runtime/schemas.js';
+import { BILLER_ACCOUNT_FIELDS, getBillerParty, resolveBillerAccount } from './billers.js';
+import { parseMeterTokens } from './meter-tokens.js';
+
+/** Stores the paid reference, so that the app offers it again. */
+function saveBillerAccount({ db }, dbTransaction, { userId, amountXof, createdAt, details }) {
+  const { billerId, customerReference, holderName } = details;
+  dbTransaction.set(db.doc(`billerAccounts/${userId}_${billerId}_${customerReference}`), {
+    userId,
+    billerId,
+    reference: customerReference,
+    holderName,
+    lastAmountXof: amountXof,
+    lastPaidAt: createdAt,
+  });
+}
+
+export const payBillerKind = {
+  operation: 'payBiller',
+  inputFields: { ...BILLER_ACCOUNT_FIELDS, amountXof: amountSchema },
+
+  async createQuote(context, { user, input }) {
+    const { biller, reference, holderName } = await resolveBillerAccount(context, user.id, input);
+    const { id: billerId, category, referenceLabel, issuesMeterTokens, minXof } = biller;
+    if (input.amountXof < minXof) {
+      const message = `amountXof ${input.amountXof} is below minXof ${minXof}`;
+      throw new RequestError('AMOUNT_BELOW_MINIMUM', message, { minXof });
+    }
+    return {
+      kind: 'bill',
+      fundingSource: 'wallet',
+      amountXof: input.amountXof,
+      counterparty: biller.name,
+      payeeAccount: getPartnerAccount(`biller:${billerId}`),
+      details: {
+        billerId,
+        category,
+        referenceLabel,
+        customerReference: reference,
+        holderName,
+        issuesMeterTokens,
+      },
+    };
+  },
+
+  createGatewayRequest: ({ userMsisdn, details }) => ({
+    gateway: 'money',
+    type: 'billpay',
+    debitParty: { msisdn: userMsisdn },
+    creditParty: getBillerParty(details.billerId, details.customerReference),
+  }),
+
+  fulfill(context, dbTransaction, transaction, outcome) {
+    saveBillerAccount(context, dbTransaction, transaction);
+    return transaction.details.issuesMeterTokens ? parseMeterTokens(outcome.metadata) : {};
+  },
+
+  afterSettle({ logger }, { id, state, details }) {
+    if (state === 'succeeded' && details.meterTokens?.length === 0) {
+      logger.error(`biller ${details.billerId} completed transaction ${id} without a meter token`);
+    }
+  },
+
+  revoke(context, dbTransaction, { id, details }) {
+    if (details.meterTokens?.length > 0) {
+      throw new RequestError('CODE_DELIVERED', `transaction ${id} delivered a meter token`);
+    }
+  },
+};
