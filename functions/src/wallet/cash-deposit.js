@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { findUserByMsisdn } from '../auth/accounts.js';
+import { MAX_AMOUNT_XOF } from '../domain/amount.js';
 import { RequestError } from '../domain/request-error.js';
 import { getWalletAccount } from '../ledger/accounts.js';
 import { applyOutcome } from '../payments/gateway-steps.js';
@@ -8,7 +9,7 @@ import { reservePayment } from '../payments/reserve-payment.js';
 import { createPaymentNotification } from '../payments/settle-payment.js';
 import { createTransactionRecord } from '../payments/transaction-record.js';
 import { computeSha256, deriveUuid } from '../runtime/hashes.js';
-import { amountSchema, documentIdSchema, msisdnSchema } from '../runtime/schemas.js';
+import { documentIdSchema, msisdnSchema } from '../runtime/schemas.js';
 
 const OUTCOME_STATES = { completed: 'succeeded', reversed: 'reversed' };
 
@@ -53,7 +54,7 @@ export const cashDeposit = {
       .string()
       .regex(/^\d{1,18}(?:\.0{1,4})?$/)
       .transform(Number)
-      .pipe(amountSchema),
+      .pipe(z.int().min(1).max(MAX_AMOUNT_XOF)),
     currency: z.literal('XOF'),
     creditParty: z.tuple([z.object({ key: z.literal('msisdn'), value: msisdnSchema })]),
     senderKyc: z.object({ subjectName: z.object({ fullName: z.string().trim().min(1).max(80) }) }),
