@@ -33,6 +33,7 @@ export const CATALOG_COLLECTIONS = [
   'products',
   'matches',
   'articles',
+  'ecardProducts',
   'tvPlans',
 ];
 

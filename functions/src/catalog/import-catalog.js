@@ -1,21 +1,17 @@
 import { catalogCollections } from '../features.js';
 import { toRecord } from '../runtime/documents.js';
 import { CatalogError } from './catalog-error.js';
+import { splitIntoChunks } from './chunks.js';
 import { parseCatalog } from './parse-catalog.js';
+import { findUniquenessFaults } from './unique-fields.js';
 
 // Keeps a commit of the largest records under Firestore's 10 MiB request limit, and its locks short.
 const CHUNK_SIZE = 50;
 
-function splitIntoChunks(items) {
-  return Array.from({ length: Math.ceil(items.length / CHUNK_SIZE) }, (_, chunkIndex) =>
-    items.slice(chunkIndex * CHUNK_SIZE, (chunkIndex + 1) * CHUNK_SIZE),
-  );
-}
-
 /** Returns the stored record or null for each of `paths`. `reader` is `db` or a transaction. */
 async function readRecords(db, reader, paths) {
   const records = new Map();
-  for (const chunk of splitIntoChunks(paths)) {
+  for (const chunk of splitIntoChunks(paths, CHUNK_SIZE)) {
     const snapshots = await reader.getAll(...chunk.map((path) => db.doc(path)));
     for (const snapshot of snapshots) records.set(snapshot.ref.path, toRecord(snapshot));
   }
@@ -49,9 +45,8 @@ async function findReferenceFaults(db, entries) {
 }
 
 async function findMergeFaults(db, entries) {
-  const validEntries = entries.filter(({ record }) => record);
-  const storedRecords = await readInventoryRecords(db, db, validEntries);
-  return validEntries.flatMap((entry) => {
+  const storedRecords = await readInventoryRecords(db, db, entries);
+  return entries.flatMap((entry) => {
     try {
       getMergedRecord(entry, storedRecords);
       return [];
@@ -84,15 +79,17 @@ export async function importCatalog({ db }, catalog, { isDryRun, requiresTls } =
   const { entries, faults: formatFaults } = parseCatalog(catalogCollections, catalog, {
     requiresTls,
   });
+  const validEntries = entries.filter(({ record }) => record);
   const faults = [
     ...formatFaults,
     ...(await findReferenceFaults(db, entries)),
-    ...(await findMergeFaults(db, entries)),
+    ...(await findUniquenessFaults(db, validEntries)),
+    ...(await findMergeFaults(db, validEntries)),
   ];
   if (faults.length > 0) throw new CatalogError(faults);
 
   if (!isDryRun) {
-    for (const chunk of splitIntoChunks(entries)) await writeEntries(db, chunk);
+    for (const chunk of splitIntoChunks(entries, CHUNK_SIZE)) await writeEntries(db, chunk);
   }
   return Object.fromEntries(Object.entries(catalog).map(([name, { length }]) => [name, length]));
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 /** Catalog text in both languages. */
 export function createLocalizedTextSchema(maxLength) {
-  const textSchema = z.string().trim().min(1).max(maxLength);
+  const textSchema = z.string().trim().normalize().min(1).max(maxLength);
   return z.strictObject({ fr: textSchema, en: textSchema });
 }
 
