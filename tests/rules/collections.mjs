@@ -18,6 +18,7 @@ export const PRIVATE_COLLECTIONS = [
   { name: 'subscriptions', ownerField: 'userId' },
   { name: 'usage', ownerField: 'userId' },
   { name: 'loans', ownerField: 'userId' },
+  { name: 'billerAccounts', ownerField: 'userId' },
   { name: 'tickets', ownerField: 'userId' },
   { name: 'orders', ownerField: 'userId' },
   { name: 'ecards', ownerField: 'userId' },
@@ -37,7 +38,17 @@ export const CATALOG_COLLECTIONS = [
   'tvPlans',
 ];
 
-export const SERVER_ONLY_COLLECTIONS = ['pins', 'signInCodes', 'rateLimits', 'ledger'];
+export const SERVER_ONLY_COLLECTIONS = [
+  'pins',
+  'signInCodes',
+  'rateLimits',
+  'ledger',
+  'borrowers',
+  'invoicePayments',
+  'merchants',
+  'qrClaims',
+  'usageSummaries',
+];
 
 /** Returns `{ path, data }` of a document that `userId` owns in a private collection. */
 export function createOwnedDocument({ name, ownerField = 'userId', otherFields }, userId) {
