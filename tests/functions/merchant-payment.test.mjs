@@ -45,6 +45,14 @@ test('lookUpMerchant finds a short code typed with a space', async () => {
   assert.equal(name, 'Supérette Belle Lagune');
 });
 
+test('lookUpMerchant treats a null field as absent', async () => {
+  const data = { qrPayload: null, shortCode: '100201' };
+
+  const { name } = await callAs(await createPayer(), 'lookUpMerchant', data);
+
+  assert.equal(name, 'Maquis du Plateau');
+});
+
 for (const [description, data, reason] of [
   ['a damaged code', { qrPayload: SAMPLE_PAYLOADS.damaged }, 'CRC_MISMATCH'],
   ['another currency', { qrPayload: SAMPLE_PAYLOADS.otherCurrency }, 'UNSUPPORTED_CURRENCY'],

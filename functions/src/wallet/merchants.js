@@ -17,14 +17,14 @@ export const merchantSchema = z.strictObject({
   address: z.string().trim().min(1).max(120),
 });
 
-/** A request names its merchant with one of these fields. */
+/** A request has one of these fields. The Firebase SDK sends an undefined one as null. */
 export const MERCHANT_FIELDS = {
   // Twice the maximum, because a code point is up to two UTF-16 code units.
   qrPayload: z
     .string()
     .max(2 * MAX_QR_PAYLOAD_LENGTH)
-    .optional(),
-  shortCode: z.string().max(32).optional(),
+    .nullish(),
+  shortCode: z.string().max(32).nullish(),
 };
 
 async function resolveQrPayload({ db }, qrPayload) {
@@ -57,11 +57,11 @@ async function resolveShortCode({ db }, text) {
 }
 
 /** Returns `{ merchant, amountXof, saleReference, isDynamic }` for a scanned or typed code. */
-export async function resolveSale(context, { qrPayload, shortCode }) {
-  if ((qrPayload === undefined) === (shortCode === undefined)) {
+export async function resolveSale(context, { qrPayload = null, shortCode = null }) {
+  if ((qrPayload === null) === (shortCode === null)) {
     throw new RequestError('INVALID_INPUT', 'exactly one of qrPayload and shortCode is required');
   }
-  const sale = await (qrPayload === undefined
+  const sale = await (qrPayload === null
     ? resolveShortCode(context, shortCode)
     : resolveQrPayload(context, qrPayload));
   if (!sale.merchant) throw new RequestError('MERCHANT_NOT_FOUND', 'no merchant has this code');
