@@ -9,7 +9,7 @@ import { getRecord, toRecord } from '../runtime/documents.js';
 import { computeSha256 } from '../runtime/hashes.js';
 import { attemptStep, submitPayment } from './gateway-steps.js';
 import { reservePayment } from './reserve-payment.js';
-import { createTransactionRecord, getTransactionId } from './transaction-record.js';
+import { createPendingTransaction, getTransactionId } from './transaction-record.js';
 
 export const requestIdSchema = z.guid();
 
@@ -44,7 +44,7 @@ function assertWalletExists(user, { fundingSource, payeeAccount }) {
 async function admitPayment(context, { id, operation, payloadHash, user, input }) {
   const quote = await context.paymentKinds[operation].createQuote(context, { user, input });
   const nowMs = context.clock.now();
-  const draft = createTransactionRecord({ id, operation, payloadHash, user, quote, nowMs });
+  const draft = createPendingTransaction({ id, operation, payloadHash, user, quote, nowMs });
   assertWalletExists(user, draft);
   assertConfirmedTotal(draft, input.expectedTotalXof);
   await context.paymentKinds[operation].precheck?.(context, draft);

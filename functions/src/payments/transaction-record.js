@@ -22,7 +22,7 @@ function createReference(transactionId) {
 }
 
 /** Returns the pending Transaction of `user` for a payment kind's `quote`. */
-export function createTransactionRecord({ id, operation, payloadHash, user, quote, nowMs }) {
+export function createPendingTransaction({ id, operation, payloadHash, user, quote, nowMs }) {
   return {
     direction: 'out',
     feeXof: 0,

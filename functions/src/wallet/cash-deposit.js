@@ -7,7 +7,7 @@ import { getWalletAccount } from '../ledger/accounts.js';
 import { applyOutcome } from '../payments/gateway-steps.js';
 import { reservePayment } from '../payments/reserve-payment.js';
 import { createPaymentNotification } from '../payments/settle-payment.js';
-import { createTransactionRecord } from '../payments/transaction-record.js';
+import { createPendingTransaction } from '../payments/transaction-record.js';
 import { computeSha256, deriveUuid } from '../runtime/hashes.js';
 import { documentIdSchema, msisdnSchema } from '../runtime/schemas.js';
 
@@ -25,7 +25,7 @@ export const cashDepositKind = {
 };
 
 function createDepositRecord({ clock }, user, { transactionReference, amount, senderKyc }) {
-  return createTransactionRecord({
+  return createPendingTransaction({
     id: deriveUuid(`cash-deposit:${transactionReference}`),
     operation: cashDepositKind.operation,
     payloadHash: computeSha256(`${user.id}:${amount}`).slice(0, 32),
