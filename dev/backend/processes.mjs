@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const EXPO_CLI_PATH = `${ROOT_DIRECTORY}node_modules/expo/bin/cli`;
 
 /** A problem with the developer's machine. It is printed as one line, without a stack trace. */
 export class SetupError extends Error {}
@@ -14,10 +15,10 @@ export function assertInstalled(command, versionFlag, hint) {
   }
 }
 
-/** Runs a command in the repository root with inherited output, and resolves to its exit code. */
-export async function runCommand(command, args, environment = {}) {
+/** Runs a command with inherited output, and resolves to its exit code. */
+export async function runCommand(command, args, { environment, cwd = ROOT_DIRECTORY } = {}) {
   const child = spawn(command, args, {
-    cwd: ROOT_DIRECTORY,
+    cwd,
     stdio: 'inherit',
     env: { ...process.env, ...environment },
   });

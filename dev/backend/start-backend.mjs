@@ -1,3 +1,5 @@
+import './mute-request-log.mjs';
+
 import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';

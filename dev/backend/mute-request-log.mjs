@@ -1,0 +1,2 @@
+// firebase-functions logs each callable request through the console.debug that it finds at import.
+console.debug = () => {};

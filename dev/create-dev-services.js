@@ -1,0 +1,24 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { DURATIONS } from '../src/constants/durations';
+import { createFirebase } from '../src/firebase';
+
+const DEV_CONFIG = {
+  appVersion: '1.0.0',
+  supportUrl: 'https://chat.example/tama-assistance',
+  supportPhoneNumber: '0700000000',
+  passUssdCode: '#100#',
+};
+
+/** Returns the app's services, connected to the emulators that `connection` describes on `host`. */
+export function createDevServices({ host, connection, device, persistence, durations, name }) {
+  const { projectId, region, authPort, firestorePort, functionsPort } = connection;
+  const options = { projectId, apiKey: 'dev-api-key' };
+  const firebase = createFirebase({ options, region, persistence, name });
+  connectAuthEmulator(firebase.auth, `http://${host}:${authPort}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.db, host, firestorePort);
+  connectFunctionsEmulator(firebase.functions, host, functionsPort);
+  return { config: DEV_CONFIG, device, durations: { ...DURATIONS, ...durations }, firebase };
+}

@@ -1,0 +1,105 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import {
+  deleteDoc,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  onSnapshot,
+  setDoc,
+} from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+
+import { applyTimeout, isConnectionError, toRequestError } from './errors';
+import { readSnapshot, toFirestoreTarget } from './firestore-query';
+
+/**
+ * Creates the app's only path to the server. Every method rejects with a RequestError.
+ * `onReachability(isReachable)` and `onServerTime(timeMs)` report what each exchange shows.
+ */
+export function createApi({ firebase, durations, onReachability, onServerTime }) {
+  const { auth, db, functions } = firebase;
+
+  async function runRequest(sendRequest, timeoutMs = durations.requestTimeoutMs) {
+    try {
+      const result = await applyTimeout(auth.authStateReady().then(sendRequest), timeoutMs);
+      onReachability(true);
+      return result;
+    } catch (sdkError) {
+      const error = toRequestError(sdkError);
+      onReachability(!isConnectionError(error));
+      if (error.details.serverTimeMs) onServerTime(error.details.serverTimeMs);
+      // A refresh of a revoked token fails, and Firebase Auth then signs the user out.
+      if (error.reason === 'UNAUTHENTICATED') auth.currentUser?.getIdToken(true).catch(() => {});
+      throw error;
+    }
+  }
+
+  async function callFunction(name, payload = {}, timeoutMs = durations.requestTimeoutMs) {
+    const callable = httpsCallable(functions, name, { timeout: timeoutMs });
+    // The SDK would send an undefined field as null, which an optional field does not accept.
+    const data = JSON.parse(JSON.stringify(payload));
+    const reply = await runRequest(() => callable(data), timeoutMs);
+    const { serverTimeMs, ...result } = reply.data;
+    onServerTime(serverTimeMs);
+    return result;
+  }
+
+  /** Reads a descriptor from the server. `{ key, callable, payload }` reads through a callable. */
+  async function fetchQuery(descriptor) {
+    if (descriptor.callable) return callFunction(descriptor.callable, descriptor.payload);
+    const readFromServer = descriptor.path ? getDocFromServer : getDocsFromServer;
+    return readSnapshot(await runRequest(() => readFromServer(toFirestoreTarget(db, descriptor))));
+  }
+
+  /** Listens to a descriptor. A snapshot that the server has not confirmed never reaches `onData`. */
+  function watchQuery(descriptor, onData, onError) {
+    let timer;
+    function restartTimeout() {
+      clearTimeout(timer);
+      timer = setTimeout(() => onReachability(false), durations.requestTimeoutMs);
+    }
+
+    restartTimeout();
+    const unsubscribe = onSnapshot(
+      toFirestoreTarget(db, descriptor),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (snapshot.metadata.fromCache) return restartTimeout();
+        clearTimeout(timer);
+        onReachability(true);
+        return onData(readSnapshot(snapshot));
+      },
+      (error) => {
+        clearTimeout(timer);
+        onError(toRequestError(error));
+      },
+    );
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }
+
+  return {
+    callFunction,
+    fetchQuery,
+    watchQuery,
+    mergeDocument: (path, data) => runRequest(() => setDoc(doc(db, path), data, { merge: true })),
+    deleteDocument: (path) => runRequest(() => deleteDoc(doc(db, path))),
+
+    /** Resolves to the user id. */
+    async signInWithToken(token) {
+      return (await runRequest(() => signInWithCustomToken(auth, token))).user.uid;
+    },
+    signOut: () => signOut(auth),
+    watchUserId: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
+
+    /** Resets Firestore's retry delay, which grows to a minute during an outage. */
+    async reconnectFirestore() {
+      await disableNetwork(db);
+      await enableNetwork(db);
+    },
+  };
+}

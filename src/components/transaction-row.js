@@ -1,0 +1,65 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+
+import { useRuntime } from '../hooks/use-runtime';
+import { formatTime, formatTimeOrDay } from '../utils/format-dates';
+import {
+  formatTransactionTotal,
+  getCounterpartyName,
+  TRANSACTION_KINDS,
+  TRANSACTION_STATES,
+} from '../utils/transaction-labels';
+import ContactAvatar from './ui/contact-avatar';
+import FlexBox from './ui/flex-box';
+import IconBadge from './ui/icon-badge';
+import ListRow from './ui/list-row';
+import StatusPill from './ui/status-pill';
+import StyledText from './ui/styled-text';
+
+function getKindLabel({ kind, direction }) {
+  if (kind === 'send') return direction === 'in' ? t`Received` : t`Sent`;
+  return TRANSACTION_KINDS[kind].getLabel();
+}
+
+/** A history row that opens its receipt. Under a day heading, `isDayShown` leaves only the time. */
+export default function TransactionRow({ transaction, isDayShown }) {
+  const navigation = useNavigation();
+  const { clock } = useRuntime();
+  const { kind, direction, state, createdAt } = transaction;
+  const isCredit = direction === 'in';
+  const isVoid = state === 'failed' || state === 'reversed';
+  const name = getCounterpartyName(transaction);
+  const time = isDayShown ? formatTime(createdAt) : formatTimeOrDay(createdAt, clock.now());
+  const subtitle = `${getKindLabel(transaction)} · ${time}`;
+  const total = `${isCredit ? '+' : '−'}${formatTransactionTotal(transaction)}`;
+  const totalColor = isCredit && state === 'succeeded' ? 'success' : 'text';
+  const { tone, getLabel } = TRANSACTION_STATES[state];
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle}
+      label={[name, subtitle, total, getLabel()].join(', ')}
+      onPress={() => navigation.navigate('Receipt', { transaction })}
+      leading={
+        kind === 'send' && !isCredit ? (
+          <ContactAvatar name={name} />
+        ) : (
+          <IconBadge icon={TRANSACTION_KINDS[kind].icon} tone={isCredit ? 'success' : 'primary'} />
+        )
+      }
+      trailing={
+        <FlexBox align="flex-end">
+          <StyledText
+            variant="bodyStrong"
+            color={isVoid ? 'textSecondary' : totalColor}
+            style={isVoid && { textDecorationLine: 'line-through' }}
+          >
+            {total}
+          </StyledText>
+          {state !== 'succeeded' && <StatusPill tone={tone} label={getLabel()} />}
+        </FlexBox>
+      }
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../../constants/design-tokens';
+import { useThemeTokens } from '../../hooks/use-theme-tokens';
+import ActionButton from './action-button';
+import FlexBox from './flex-box';
+import IconBadge from './icon-badge';
+import SoundRings from './sound-rings';
+import StyledText from './styled-text';
+
+/** An empty, error or blocked state. `action` holds the ActionButton props of the next step. */
+export default function StateMessage({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  action,
+  isCompact,
+  children,
+}) {
+  const { colors } = useThemeTokens();
+  const size = isCompact ? 96 : 164;
+  return (
+    <FlexBox
+      align="center"
+      justify="center"
+      gap="sm"
+      style={isCompact ? styles.compact : styles.full}
+    >
+      <FlexBox
+        align="center"
+        justify="center"
+        style={{ width: size, height: size, marginBottom: SPACE.sm }}
+      >
+        <SoundRings size={size} color={colors[`${tone}Surface`]} />
+        <IconBadge icon={icon} size={size * 0.46} background={tone} color="surface" />
+      </FlexBox>
+      <StyledText variant={isCompact ? 'title' : 'heading'} align="center" role="heading">
+        {title}
+      </StyledText>
+      {message && (
+        <StyledText color="textSecondary" align="center">
+          {message}
+        </StyledText>
+      )}
+      {children}
+      {action && (
+        <ActionButton
+          variant={isCompact ? 'secondary' : 'primary'}
+          style={styles.action}
+          {...action}
+        />
+      )}
+    </FlexBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  full: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: 64 },
+  compact: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
+  action: { alignSelf: 'stretch', marginTop: SPACE.sm },
+});

@@ -1,0 +1,25 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+
+import { biometrics } from './biometrics';
+import { contacts } from './contacts';
+import { files } from './files';
+import { haptics } from './haptics';
+import { links } from './links';
+import { network } from './network';
+import { secureStorage } from './secure-storage';
+import { sharing } from './sharing';
+
+/** The phone's capabilities. Only an entry imports this module. */
+export const nativeDevice = {
+  biometrics,
+  contacts,
+  files,
+  haptics,
+  links,
+  network,
+  secureStorage,
+  sharing,
+  copyText: setStringAsync,
+  createUuid: randomUUID,
+};

@@ -1,0 +1,52 @@
+import { HOUR_MS } from '@tama/functions/domain/time';
+
+import { getContactPath, getContactsQuery, getHistoryQuery } from '../api/queries/account';
+import { getCounterpartyName } from '../utils/transaction-labels';
+import { useCacheEntry, useQuery } from './use-query';
+import { useRuntime, useSession, useUserId } from './use-runtime';
+
+const MAX_RECENT_COUNT = 6;
+
+/** Returns the saved Contacts, sorted by name, with `saveContact` and `deleteContact`. */
+export function useSavedContacts() {
+  const { api, cache } = useRuntime();
+  const userId = useUserId();
+  const descriptor = getContactsQuery(userId);
+  const query = useQuery({ ...descriptor, maxAgeMs: HOUR_MS });
+
+  return {
+    ...query,
+    data: query.data && [...query.data].sort((a, b) => a.name.localeCompare(b.name, 'fr')),
+
+    async saveContact({ name, msisdn }) {
+      const contact = { userId, name, msisdn };
+      await api.mergeDocument(getContactPath(userId, msisdn), contact);
+      cache.upsertRecord(descriptor, { id: `${userId}_${msisdn}`, ...contact });
+    },
+
+    async deleteContact({ id, msisdn }) {
+      await api.deleteDocument(getContactPath(userId, msisdn));
+      cache.setData(
+        descriptor,
+        cache.getData(descriptor).filter((contact) => contact.id !== id),
+      );
+    },
+  };
+}
+
+/** Returns the people of the latest Transactions, each `{ name, msisdn }`, newest first. */
+export function useRecentRecipients() {
+  const userId = useUserId();
+  const ownMsisdn = useSession((session) => session.msisdn);
+  const sends = useQuery(getHistoryQuery(userId, ['send'])).data ?? [];
+  const history = useCacheEntry(getHistoryQuery(userId)).data ?? [];
+
+  const recipients = new Map();
+  for (const transaction of [...history, ...sends]) {
+    const { counterpartyMsisdn: msisdn, state } = transaction;
+    if (msisdn && msisdn !== ownMsisdn && state === 'succeeded' && !recipients.has(msisdn)) {
+      recipients.set(msisdn, { name: getCounterpartyName(transaction), msisdn });
+    }
+  }
+  return [...recipients.values()].slice(0, MAX_RECENT_COUNT);
+}

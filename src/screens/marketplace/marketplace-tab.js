@@ -1,0 +1,11 @@
+import ScreenLayout from '../../components/ui/screen-layout';
+import AccountNotices from '../home/account-notices';
+import HomeHeader from '../home/home-header';
+
+export default function MarketplaceTab() {
+  return (
+    <ScreenLayout isTab hero={<HomeHeader />}>
+      <AccountNotices />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,105 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useEffect, useRef } from 'react';
+
+import ActionButton from '../../components/ui/action-button';
+import NoticeBanner from '../../components/ui/notice-banner';
+import ScreenLayout from '../../components/ui/screen-layout';
+import { useBalanceQuery } from '../../hooks/use-account';
+import { useAction } from '../../hooks/use-action';
+import { useRuntime, useStatus } from '../../hooks/use-runtime';
+import { getErrorMessage } from '../../utils/error-messages';
+import { formatXof } from '../../utils/format-values';
+import OutcomeHero from './outcome-hero';
+import ReceiptCard from './receipt-card';
+import { getReceiptPresenter } from './receipt-presenters';
+
+function OutcomeNotice({ transaction }) {
+  const { state, direction, failureReason, amountXof, feeXof } = transaction;
+  if (state === 'failed') {
+    return (
+      <NoticeBanner tone="error" title={getErrorMessage({ reason: failureReason })}>
+        {t`Nothing was charged.`}
+      </NoticeBanner>
+    );
+  }
+  if (state !== 'reversed') return null;
+  const amount = formatXof(amountXof);
+  return (
+    <NoticeBanner
+      title={
+        direction === 'in'
+          ? t`${amount} went back to the sender.`
+          : t`${amount} was refunded to you.`
+      }
+    >
+      {feeXof > 0 ? t`The fee is not refunded.` : null}
+    </NoticeBanner>
+  );
+}
+
+/** Reopens the payment that the user left for this top-up, against the live balance. */
+function ResumeButton({ intent }) {
+  const { payments, statusStore } = useRuntime();
+  useBalanceQuery();
+  const { name } = intent.review;
+
+  function resumePayment() {
+    statusStore.setState(({ suspendedIntents }) => ({
+      suspendedIntents: suspendedIntents.slice(0, -1),
+    }));
+    payments.requestPayment(intent);
+  }
+  return <ActionButton variant="accent" label={t`Continue with ${name}`} onPress={resumePayment} />;
+}
+
+/** The receipt of a succeeded, failed or reversed Transaction. `isNew` is true right after paying. */
+export default function SettledReceipt({ transaction, isNew }) {
+  const navigation = useNavigation();
+  const { device } = useRuntime();
+  const cardRef = useRef(null);
+  const suspendedIntent = useStatus(({ suspendedIntents }) => suspendedIntents.at(-1));
+  const sharing = useAction(() => device.sharing.shareView(cardRef, t`Tama receipt`));
+  const { state } = transaction;
+  const isNewSuccess = isNew && state === 'succeeded';
+  useEffect(() => {
+    if (isNewSuccess) device.haptics.signalSuccess();
+  }, [device, isNewSuccess]);
+
+  const { getTitle, Actions } = getReceiptPresenter(transaction);
+  const titles = {
+    succeeded: getTitle(transaction),
+    failed: t`Payment failed`,
+    reversed: t`Payment reversed`,
+  };
+  const footer = (
+    <>
+      {isNewSuccess && suspendedIntent ? (
+        <ResumeButton intent={suspendedIntent} />
+      ) : (
+        <ActionButton
+          variant="secondary"
+          icon={Share2}
+          label={t`Share the receipt`}
+          isLoading={sharing.isRunning}
+          onPress={sharing.run}
+        />
+      )}
+      <ActionButton label={t`Done`} onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <ScreenLayout
+      hero={<OutcomeHero state={state} title={titles[state]} payment={transaction} />}
+      footer={footer}
+    >
+      <ReceiptCard ref={cardRef} transaction={transaction} isNew={isNew} />
+      <OutcomeNotice transaction={transaction} />
+      {sharing.error && (
+        <NoticeBanner tone="error">{t`The receipt could not be shared. Try again.`}</NoticeBanner>
+      )}
+      {Actions && <Actions transaction={transaction} isNew={isNew} />}
+    </ScreenLayout>
+  );
+}

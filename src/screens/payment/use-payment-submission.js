@@ -1,0 +1,62 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import { RequestError } from '@tama/functions/domain/request-error';
+import { useState } from 'react';
+
+import { useAction } from '../../hooks/use-action';
+import { useRuntime } from '../../hooks/use-runtime';
+import { resetToScreen } from '../../navigation/reset-to-screen';
+
+/**
+ * Holds the payment on the review sheet and submits it. `payment` is the intent with the selected
+ * `fundingSource` and the latest price. `submit` takes `{ pin }`, `{ usesBiometrics: true }` or `{}`.
+ */
+export function usePaymentSubmission(intent) {
+  const navigation = useNavigation();
+  const { device, payments, session } = useRuntime();
+  const [payment, setPayment] = useState({ ...intent, fundingSource: intent.fundingSources[0] });
+
+  async function readCredentials({ pin, usesBiometrics }) {
+    if (!usesBiometrics) return { pin };
+    const { status, credential } = await device.biometrics.readCredential(t`Confirm the payment`);
+    if (status === 'missing') {
+      throw new RequestError('INVALID_DEVICE_CREDENTIAL', 'biometric enrolment changed');
+    }
+    return status === 'granted' ? { deviceCredential: credential } : null;
+  }
+
+  async function handleRefusal({ reason, details }) {
+    if (reason === 'INVALID_DEVICE_CREDENTIAL') await session.deleteDeviceCredential();
+    if (reason === 'PRICE_CHANGED') {
+      setPayment({ ...payment, amountXof: details.amountXof, feeXof: details.feeXof });
+    }
+    if (reason === 'WALLET_LOCKED') {
+      device.haptics.signalError();
+      payments.closePrompt();
+      navigation.navigate('WalletLocked');
+    }
+  }
+
+  const submission = useAction(async (authorization) => {
+    try {
+      const credentials = await readCredentials(authorization);
+      if (!credentials) return;
+      const transaction = await payments.submitPayment(payment, credentials);
+      payments.closePrompt(transaction);
+      const params = transaction ? { transaction } : { requestId: payment.requestId };
+      resetToScreen(navigation, 'Receipt', { ...params, isNew: true });
+    } catch (error) {
+      await handleRefusal(error);
+      throw error;
+    }
+  });
+
+  function selectFundingSource(fundingSource) {
+    if (submission.isRunning) return;
+    submission.clearError();
+    setPayment({ ...payment, fundingSource });
+  }
+
+  const { run: submit, isRunning: isSubmitting, error } = submission;
+  return { payment, selectFundingSource, submit, isSubmitting, error };
+}

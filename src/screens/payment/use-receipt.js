@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { getTransactionQuery } from '../../api/queries/account';
+import { useIsScreenActive, useQuery } from '../../hooks/use-query';
+import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
+
+/** Returns the copy of a Transaction that is furthest along; states only move forwards. */
+function selectLatest(...copies) {
+  const ranks = { pending: 0, succeeded: 1, failed: 1, reversed: 2 };
+  return copies.filter(Boolean).sort((a, b) => ranks[b.state] - ranks[a.state])[0];
+}
+
+/**
+ * Follows one payment, given as `transaction`, `transactionId` or an unresolved `requestId`.
+ * It listens to the document, and polls until the payment is settled. `isUnrecorded` is true while
+ * the server answers that it has not received the request.
+ */
+export function useReceipt({ transaction: initialTransaction, transactionId, requestId }) {
+  const { durations, payments } = useRuntime();
+  const isActive = useIsScreenActive();
+  const isOnline = useIsOnline();
+  const [polledTransaction, setPolledTransaction] = useState(undefined);
+
+  const id = initialTransaction?.id ?? transactionId ?? polledTransaction?.id;
+  const query = useQuery(id ? getTransactionQuery(id) : null, { isLive: true });
+  const transaction = selectLatest(query.data, polledTransaction, initialTransaction);
+  const isUnsettled = !id || transaction?.state === 'pending';
+
+  useEffect(() => {
+    if (!isUnsettled || !isActive || !isOnline) return undefined;
+    let isStopped = false;
+    let timer = setTimeout(pollStatus, id ? durations.pollIntervalMs : 0);
+
+    async function pollStatus() {
+      // A failed poll says nothing about the payment, and the next one follows.
+      await payments
+        .fetchPaymentStatus(id ? { transactionId: id } : { requestId })
+        .then(setPolledTransaction, () => {});
+      if (!isStopped) timer = setTimeout(pollStatus, durations.pollIntervalMs);
+    }
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, [isUnsettled, isActive, isOnline, id, requestId, durations, payments]);
+
+  useEffect(() => {
+    if (requestId && id) payments.forgetIntent(requestId);
+  }, [payments, requestId, id]);
+
+  const storeTransaction = useEffectEvent(() => payments.storeTransaction(transaction));
+  const state = transaction?.state;
+  useEffect(() => {
+    if (state) storeTransaction();
+  }, [state]);
+
+  return { transaction, query, isUnrecorded: polledTransaction === null };
+}

@@ -1,0 +1,27 @@
+import { t } from '@lingui/core/macro';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+
+import LockMessage from '../../components/lock-message';
+import ActionButton from '../../components/ui/action-button';
+import ScreenLayout from '../../components/ui/screen-layout';
+import StateMessage from '../../components/ui/state-message';
+import { useLockedUntil } from '../../hooks/use-deadline';
+
+export default function WalletLockedScreen({ navigation }) {
+  const lockedUntil = useLockedUntil();
+  const footer = <ActionButton label={t`Back to home`} onPress={navigation.popToTop} />;
+  return (
+    <ScreenLayout variant="form" footer={footer}>
+      {lockedUntil ? (
+        <LockMessage lockedUntil={lockedUntil} />
+      ) : (
+        <StateMessage
+          icon={LockOpen}
+          tone="success"
+          title={t`Wallet unlocked`}
+          message={t`You can enter your PIN again.`}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

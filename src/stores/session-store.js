@@ -1,0 +1,28 @@
+import { persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+import { createFileStorage } from './file-storage';
+
+const FORMAT_VERSION = 1;
+
+export const SIGNED_OUT_STATE = {
+  /** 'signedOut', 'createPin', 'enterPin' or 'ready'. */
+  stage: 'signedOut',
+  userId: null,
+  msisdn: null,
+  lockedUntil: 0,
+  hasDeviceCredential: false,
+  /** Payments whose outcome is unknown, by request id. They never hold a PIN. */
+  intents: {},
+};
+
+/** Creates the small state that must be on disk before the call that changes it returns. */
+export function createSessionStore(files) {
+  return createStore(
+    persist(() => ({ language: 'fr', clockOffsetMs: 0, ...SIGNED_OUT_STATE }), {
+      name: 'session.json',
+      version: FORMAT_VERSION,
+      storage: createFileStorage(files),
+    }),
+  );
+}

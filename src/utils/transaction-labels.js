@@ -1,0 +1,62 @@
+import { t } from '@lingui/core/macro';
+import { getTotalXof } from '@tama/functions/domain/fees';
+import { formatMobileNumber } from '@tama/functions/domain/mobile-number';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Store from 'lucide-react-native/icons/store';
+import Wifi from 'lucide-react-native/icons/wifi';
+
+import { formatDataVolume, formatXof, localizeText } from './format-values';
+
+/** The icon and label of each value of a Transaction's `kind`. */
+export const TRANSACTION_KINDS = {
+  send: { icon: ArrowDownLeft, getLabel: () => t`Transfer` },
+  merchant: { icon: Store, getLabel: () => t`Payment` },
+  bill: { icon: ReceiptText, getLabel: () => t`Bill` },
+  airtime: { icon: Smartphone, getLabel: () => t`Airtime` },
+  data: { icon: Wifi, getLabel: () => t`Data` },
+  bank_topup: { icon: Landmark, getLabel: () => t`Deposit` },
+  loan_credit: { icon: HandCoins, getLabel: () => t`Loan` },
+  loan_repay: { icon: HandCoins, getLabel: () => t`Repayment` },
+  purchase: { icon: ShoppingBag, getLabel: () => t`Purchase` },
+};
+
+export const TRANSACTION_STATES = {
+  pending: { tone: 'warning', getLabel: () => t`Pending` },
+  succeeded: { tone: 'success', getLabel: () => t`Succeeded` },
+  failed: { tone: 'error', getLabel: () => t`Failed` },
+  reversed: { tone: 'neutral', getLabel: () => t`Reversed` },
+};
+
+const FUNDING_LABELS = {
+  wallet: () => t`Wallet`,
+  airtime: () => t`Airtime`,
+  data: () => t`Data`,
+  card: () => t`Card`,
+};
+
+export function getFundingLabel(fundingSource) {
+  return FUNDING_LABELS[fundingSource]?.();
+}
+
+/** Returns the other party's name. A party without a registered name is shown by number. */
+export function getCounterpartyName({ counterparty }) {
+  const name = localizeText(counterparty);
+  return name.startsWith('+225') ? formatMobileNumber(name) : name;
+}
+
+/** Reports whether `transaction` moved a data volume and no francs for its owner. */
+export function isMeasuredInData({ dataMb, fundingSource, direction }) {
+  return Boolean(dataMb) && (fundingSource === 'data' || direction === 'in');
+}
+
+/** Returns the amount plus the fee, or the volume of a data transfer. */
+export function formatTransactionTotal(transaction) {
+  return isMeasuredInData(transaction)
+    ? formatDataVolume(transaction.dataMb)
+    : formatXof(getTotalXof(transaction));
+}

@@ -1,0 +1,31 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+
+import { installNetwork, resetNetwork } from './network';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList's own jestSetup does not work with version 2.0.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 360, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 60 }),
+}));
+
+// Listeners deliver real server events at any time, outside act(), as they do on a phone.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  resetNetwork();
+});
+
+configure({ asyncUtilTimeout: 30_000 });
+// Firestore logs each failed connection, and tests cause them on purpose.
+setLogLevel('silent');
+installNetwork();
