@@ -7,7 +7,7 @@ const BRAND_COLORS = {
   headerRing: 'rgba(255, 255, 255, 0.07)',
   successOnHeader: '#34d399',
   errorOnHeader: '#fca5a5',
-  scrim: 'rgba(8, 15, 31, 0.6)',
+  scrim: 'rgba(6, 16, 46, 0.62)',
   transparent: 'transparent',
 };
 

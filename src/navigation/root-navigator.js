@@ -5,6 +5,7 @@ import { useSession, useStatus } from '../hooks/use-runtime';
 import { useThemeTokens } from '../hooks/use-theme-tokens';
 import checkoutRoutes from '../screens/checkout/routes';
 import FavoritesScreen from '../screens/contacts/favorites-screen';
+import historyRoutes from '../screens/history/routes';
 import lineRoutes from '../screens/line/routes';
 import contentRoutes from '../screens/marketplace/content-routes';
 import shopRoutes from '../screens/marketplace/shop-routes';
@@ -39,6 +40,7 @@ const SCREENS_BY_STAGE = {
     ...lineRoutes,
     ...walletRoutes,
     ...checkoutRoutes,
+    ...historyRoutes,
     ...shopRoutes,
     ...contentRoutes,
     ...profileRoutes,

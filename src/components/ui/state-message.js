@@ -20,6 +20,7 @@ export default function StateMessage({
 }) {
   const { colors } = useThemeTokens();
   const size = isCompact ? 96 : 164;
+  const badgeColors = tone === 'primary' ? { background: tone, color: 'onPrimary' } : { tone };
   return (
     <FlexBox
       align="center"
@@ -33,7 +34,7 @@ export default function StateMessage({
         style={{ width: size, height: size, marginBottom: SPACE.sm }}
       >
         <SoundRings size={size} color={colors[`${tone}Surface`]} />
-        <IconBadge icon={icon} size={size * 0.46} background={tone} color="surface" />
+        <IconBadge icon={icon} size={size * 0.5} {...badgeColors} />
       </FlexBox>
       <StyledText variant={isCompact ? 'title' : 'heading'} align="center" role="heading">
         {title}

@@ -71,7 +71,7 @@ export default function WalletSummary({ isCompact }) {
           {...buttonProps}
         />
         <ActionButton
-          variant="accent"
+          variant={isOnline ? 'accent' : 'onHeader'}
           icon={ScanLine}
           label={t`Scan`}
           onPress={() => navigation.navigate('Scan')}

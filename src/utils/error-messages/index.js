@@ -1,3 +1,4 @@
+import checkout from './checkout';
 import content from './content';
 import core from './core';
 import line from './line';
@@ -6,7 +7,16 @@ import requests from './requests';
 import shop from './shop';
 import wallet from './wallet';
 
-const MESSAGES = { ...core, ...line, ...wallet, ...shop, ...content, ...profile, ...requests };
+const MESSAGES = {
+  ...core,
+  ...line,
+  ...wallet,
+  ...checkout,
+  ...shop,
+  ...content,
+  ...profile,
+  ...requests,
+};
 
 /** Returns the user's text for a RequestError, a failed parse or any `{ reason, details? }`. */
 export function getErrorMessage({ reason, details = {} }) {
