@@ -5,21 +5,19 @@ import {
   getSendFee,
   MIN_TRANSFER_XOF,
 } from '@tama/functions/domain/fees';
-import { formatMobileNumber } from '@tama/functions/domain/mobile-number';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 import { isOutcomeUnknown } from '../../api/errors';
 import AmountForm from '../../components/amount-form';
-import ErrorNotice from '../../components/error-notice';
-import PayeeCard from '../../components/payee-card';
-import ScreenLayout from '../../components/ui/screen-layout';
-import StateMessage from '../../components/ui/state-message';
 import { useBalanceQuery } from '../../hooks/use-account';
 import { useLookup } from '../../hooks/use-lookup';
 import { useRuntime } from '../../hooks/use-runtime';
 import { getErrorMessage } from '../../utils/error-messages';
-import { formatXof, getGivenName } from '../../utils/format-values';
+import { formatXof } from '../../utils/format-values';
 import { findFundingError } from '../../utils/funding-checks';
+import { createSendIntent } from './create-send-intent';
+import RecipientCard from './recipient-card';
+import RecipientMark from './recipient-mark';
+import RefusedRecipient from './refused-recipient';
 
 const PRESET_AMOUNTS = [1000, 2000, 5000];
 
@@ -40,31 +38,16 @@ function listPresets(balance, nowMs) {
     : [...PRESET_AMOUNTS, { value: maxXof, label: t`Max` }];
 }
 
-function createTransferIntent({ name, msisdn }, amountXof) {
-  const givenName = getGivenName(name);
-  return {
-    callable: 'transfer',
-    payload: { recipientMsisdn: msisdn, amountXof },
-    kind: 'send',
-    amountXof,
-    feeXof: getSendFee(amountXof),
-    review: {
-      title: t`Confirm the transfer`,
-      name,
-      subtitle: formatMobileNumber(msisdn),
-      isPerson: true,
-      amountLabel: t`${givenName} receives`,
-      feeLabel: t`Fee (1%)`,
-    },
-  };
-}
-
-/** Route params: `msisdn`. The name comes from the server while the user types the amount. */
-export default function SendAmountScreen({ navigation, route }) {
+/**
+ * Route params: `msisdn` or the `alias` of a personal code, and optionally `amountXof`. The name comes
+ * from the server while the user types the amount.
+ */
+export default function SendAmountScreen({ route }) {
   const { clock, payments } = useRuntime();
-  const { msisdn } = route.params;
+  const { msisdn, alias, amountXof: initialAmountXof } = route.params;
   const balance = useBalanceQuery().data;
-  const { data: recipient, error, refresh } = useLookup('lookUpRecipient', { msisdn });
+  const lookup = useLookup('lookUpRecipient', { msisdn, alias });
+  const { data: recipient, error } = lookup;
 
   function findError(amountXof) {
     const payment = { fundingSource: 'wallet', amountXof, feeXof: getSendFee(amountXof) };
@@ -73,31 +56,22 @@ export default function SendAmountScreen({ navigation, route }) {
   }
 
   if (error && !isOutcomeUnknown(error)) {
-    return (
-      <ScreenLayout variant="form" title={t`Send money`}>
-        <StateMessage
-          icon={UserRoundX}
-          tone="warning"
-          title={formatMobileNumber(msisdn)}
-          message={getErrorMessage(error)}
-          action={{ label: t`Choose someone else`, onPress: navigation.goBack }}
-        />
-      </ScreenLayout>
-    );
+    return <RefusedRecipient title={t`Send money`} msisdn={msisdn} error={error} />;
   }
   return (
     <AmountForm
+      initialAmountXof={initialAmountXof}
       presets={listPresets(balance, clock.now())}
       findError={findError}
       getNote={describeFee}
       isDisabled={!recipient}
-      onSubmit={(amountXof) => payments.requestPayment(createTransferIntent(recipient, amountXof))}
+      onSubmit={(amountXof) => payments.requestPayment(createSendIntent(recipient, amountXof))}
     >
-      <PayeeCard
-        name={recipient?.name ?? formatMobileNumber(msisdn)}
-        subtitle={recipient ? formatMobileNumber(msisdn) : t`Checking the name…`}
+      <RecipientCard
+        lookup={lookup}
+        msisdn={msisdn}
+        trailing={recipient && <RecipientMark isFirstTime={recipient.isFirstTime} />}
       />
-      <ErrorNotice error={error} action={{ label: t`Try again`, onPress: refresh }} />
     </AmountForm>
   );
 }
