@@ -46,8 +46,12 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
     return result;
   }
 
-  /** Reads a descriptor from the server. `{ key, callable, payload }` reads through a callable. */
+  /**
+   * Reads a descriptor from the server. `{ key, callable, payload }` reads through a callable, and
+   * `{ key, loadData }` through its own asynchronous function.
+   */
   async function fetchQuery(descriptor) {
+    if (descriptor.loadData) return descriptor.loadData();
     if (descriptor.callable) return callFunction(descriptor.callable, descriptor.payload);
     const readFromServer = descriptor.path ? getDocFromServer : getDocsFromServer;
     return readSnapshot(await runRequest(() => readFromServer(toFirestoreTarget(db, descriptor))));
