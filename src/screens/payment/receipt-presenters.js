@@ -30,6 +30,8 @@ const DEFAULT_PRESENTER = {
 
   /** A component inside the card of a succeeded receipt, given `{ transaction, isNew }`. */
   Highlight: null,
+  /** Like Highlight, but above the card, so that the shared image leaves it out. */
+  PrivateHighlight: null,
   /** A component below the card of a settled receipt, given `{ transaction, isNew }`. */
   Actions: null,
 };

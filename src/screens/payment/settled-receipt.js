@@ -67,7 +67,7 @@ export default function SettledReceipt({ transaction, isNew }) {
     if (isNewSuccess) device.haptics.signalSuccess();
   }, [device, isNewSuccess]);
 
-  const { getTitle, Actions } = getReceiptPresenter(transaction);
+  const { getTitle, PrivateHighlight, Actions } = getReceiptPresenter(transaction);
   const titles = {
     succeeded: getTitle(transaction),
     failed: t`Payment failed`,
@@ -94,6 +94,9 @@ export default function SettledReceipt({ transaction, isNew }) {
       hero={<OutcomeHero state={state} title={titles[state]} payment={transaction} />}
       footer={footer}
     >
+      {PrivateHighlight && state === 'succeeded' && (
+        <PrivateHighlight transaction={transaction} isNew={isNew} />
+      )}
       <ReceiptCard ref={cardRef} transaction={transaction} isNew={isNew} />
       <OutcomeNotice transaction={transaction} />
       {sharing.error && (
