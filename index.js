@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
+import { createWalletBilling } from './src/api/billing';
 import { createSecurePersistence } from './src/api/secure-persistence';
 import App from './src/app';
 import { DURATIONS } from './src/constants/durations';
@@ -10,6 +11,7 @@ import { createFirebase } from './src/firebase';
 const config = Constants.expoConfig.extra;
 const services = {
   config,
+  createBilling: createWalletBilling,
   device: nativeDevice,
   durations: DURATIONS,
   firebase: createFirebase({

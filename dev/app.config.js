@@ -9,5 +9,6 @@ module.exports = {
   plugins: [],
   extra: {
     connection: JSON.parse(process.env.TAMA_CONNECTION ?? '{}'),
+    usesFakeBilling: process.env.TAMA_FAKE_BILLING === 'true',
   },
 };

@@ -3,9 +3,13 @@ import { browserSessionPersistence } from 'firebase/auth';
 import { useEffect, useState } from 'react';
 
 import App from '../src/app';
+import { createFakeBilling } from './billing.fake';
 import { createDevServices } from './create-dev-services';
+import FakeBillingSwitch from './fake-billing-switch';
 import { createFakeDevice } from './fakes/device';
 import { startSession } from './start-session';
+
+const fakeBilling = Constants.expoConfig.extra.usesFakeBilling ? createFakeBilling() : null;
 
 /** The screenshot script sets `window.tamaPreview` and drives the fakes through `window.tamaPhone`. */
 async function createPreviewServices() {
@@ -20,7 +24,14 @@ async function createPreviewServices() {
 
   const host = window.location.hostname;
   const persistence = browserSessionPersistence;
-  const services = createDevServices({ host, connection, device, persistence, durations });
+  const services = createDevServices({
+    host,
+    connection,
+    device,
+    persistence,
+    durations,
+    createBilling: fakeBilling?.createBilling,
+  });
   const isFirstLoad = device.files.readText('session.json') === null;
   if (session && isFirstLoad) await startSession(services, session);
   return services;
@@ -35,6 +46,7 @@ export default function BrowserPreview() {
     <>
       <style>{'input, textarea, [tabindex] { outline: none; }'}</style>
       {services && <App services={services} />}
+      {fakeBilling && <FakeBillingSwitch fakeBilling={fakeBilling} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
+import { createWalletBilling } from '../src/api/billing';
 import { DURATIONS } from '../src/constants/durations';
 import { createFirebase } from '../src/firebase';
 
@@ -13,12 +14,26 @@ const DEV_CONFIG = {
 };
 
 /** Returns the app's services, connected to the emulators that `connection` describes on `host`. */
-export function createDevServices({ host, connection, device, persistence, durations, name }) {
+export function createDevServices({
+  host,
+  connection,
+  device,
+  persistence,
+  durations,
+  name,
+  createBilling = createWalletBilling,
+}) {
   const { projectId, region, authPort, firestorePort, functionsPort } = connection;
   const options = { projectId, apiKey: 'dev-api-key' };
   const firebase = createFirebase({ options, region, persistence, name });
   connectAuthEmulator(firebase.auth, `http://${host}:${authPort}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, host, firestorePort);
   connectFunctionsEmulator(firebase.functions, host, functionsPort);
-  return { config: DEV_CONFIG, device, durations: { ...DURATIONS, ...durations }, firebase };
+  return {
+    config: DEV_CONFIG,
+    createBilling,
+    device,
+    durations: { ...DURATIONS, ...durations },
+    firebase,
+  };
 }

@@ -59,7 +59,12 @@ async function runTicks(backend, signal) {
 }
 
 await runScript(async (addCleanup) => {
-  const { values } = parseArgs({ options: { localhost: { type: 'boolean' } } });
+  const { values } = parseArgs({
+    options: {
+      localhost: { type: 'boolean' },
+      'fake-billing': { type: 'boolean', default: false },
+    },
+  });
   const lanAddress = values.localhost ? undefined : findLanAddress();
   const listenHost = lanAddress ? '0.0.0.0' : LOOPBACK_HOST;
   await assertPortsFree(listenHost);
@@ -92,7 +97,11 @@ await runScript(async (addCleanup) => {
     {
       cwd: ROOT_DIRECTORY,
       stdio: 'inherit',
-      env: { ...process.env, TAMA_CONNECTION: JSON.stringify(backend.connection) },
+      env: {
+        ...process.env,
+        TAMA_CONNECTION: JSON.stringify(backend.connection),
+        TAMA_FAKE_BILLING: String(values['fake-billing']),
+      },
     },
   );
   addCleanup(() => expo.kill());

@@ -13,7 +13,8 @@ const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
 
 /**
  * Creates the stores and actions of one running app from the entry's `services`:
- * `{ config, device, durations, firebase }`. Nothing reaches the network before `startMonitors()`.
+ * `{ config, createBilling, device, durations, firebase }`.
+ * Nothing reaches the network before `startMonitors()`.
  */
 export function createRuntime(services) {
   const { device, durations, firebase } = services;
@@ -41,11 +42,12 @@ export function createRuntime(services) {
   const base = { ...services, api, cache, clock, sessionStore, statusStore };
   const session = createSessionActions(base);
   const payments = createPaymentActions({ ...base, session });
+  const billing = services.createBilling({ ...base, payments });
 
   /** Starts the monitors. Returns a function that stops them. */
   function startMonitors() {
     const stopFunctions = [monitorConnectivity(base), session.monitorSession()];
     return () => stopFunctions.forEach((stopMonitor) => stopMonitor());
   }
-  return { ...base, session, payments, startMonitors };
+  return { ...base, billing, session, payments, startMonitors };
 }
