@@ -1,1 +1,3 @@
-export default {};
+import ScoresScreen from './scores/scores-screen';
+
+export default { Scores: ScoresScreen };
