@@ -1,3 +1,5 @@
+import { createFakeWebView } from './web-view';
+
 function createMemoryStorage() {
   const items = new Map();
   return {
@@ -41,6 +43,7 @@ export function createFakeDevice(initialState = {}) {
 
   const device = {
     createUuid,
+    WebView: createFakeWebView(phone),
     files: {
       readText: (name) => phone.storage.getItem(name),
       writeText: (name, text) => phone.storage.setItem(name, text),

@@ -9,6 +9,7 @@ import { links } from './links';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
 import { sharing } from './sharing';
+import WebView from './web-view';
 
 /** The phone's capabilities. Only an entry imports this module. */
 export const nativeDevice = {
@@ -20,6 +21,7 @@ export const nativeDevice = {
   network,
   secureStorage,
   sharing,
+  WebView,
   copyText: setStringAsync,
   createUuid: randomUUID,
 };

@@ -1,1 +1,11 @@
-export default {};
+import BankTopupScreen from './bank-topup-screen';
+import CashDepositScreen from './cash-deposit-screen';
+import CheckoutScreen from './checkout-screen';
+import FinancialServicesScreen from './financial-services-screen';
+
+export default {
+  FinancialServices: FinancialServicesScreen,
+  BankTopup: BankTopupScreen,
+  CashDeposit: CashDepositScreen,
+  Checkout: CheckoutScreen,
+};

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
 import { resetToScreen } from '../../navigation/reset-to-screen';
+import { getOpenCheckout } from '../checkout/checkout-session';
 
 /**
  * Holds the payment on the review sheet and submits it. `payment` is the intent with the selected
@@ -44,7 +45,8 @@ export function usePaymentSubmission(intent) {
       const transaction = await payments.submitPayment(payment, credentials);
       payments.closePrompt(transaction);
       const params = transaction ? { transaction } : { requestId: payment.requestId };
-      resetToScreen(navigation, 'Receipt', { ...params, isNew: true });
+      if (getOpenCheckout(transaction)) resetToScreen(navigation, 'Checkout', params);
+      else resetToScreen(navigation, 'Receipt', { ...params, isNew: true });
     } catch (error) {
       await handleRefusal(error);
       throw error;

@@ -13,9 +13,14 @@ function selectLatest(...copies) {
 /**
  * Follows one payment, given as `transaction`, `transactionId` or an unresolved `requestId`.
  * It listens to the document, and polls until the payment is settled. `isUnrecorded` is true while
- * the server answers that it has not received the request.
+ * the server answers that it has not received the request. `isAfterCheckout` polls without delay.
  */
-export function useReceipt({ transaction: initialTransaction, transactionId, requestId }) {
+export function useReceipt({
+  transaction: initialTransaction,
+  transactionId,
+  requestId,
+  isAfterCheckout,
+}) {
   const { durations, payments } = useRuntime();
   const isActive = useIsScreenActive();
   const isOnline = useIsOnline();
@@ -25,11 +30,12 @@ export function useReceipt({ transaction: initialTransaction, transactionId, req
   const query = useQuery(id ? getTransactionQuery(id) : null, { isLive: true });
   const transaction = selectLatest(query.data, polledTransaction, initialTransaction);
   const isUnsettled = !id || transaction?.state === 'pending';
+  const firstPollDelayMs = id && !isAfterCheckout ? durations.pollIntervalMs : 0;
 
   useEffect(() => {
     if (!isUnsettled || !isActive || !isOnline) return undefined;
     let isStopped = false;
-    let timer = setTimeout(pollStatus, id ? durations.pollIntervalMs : 0);
+    let timer = setTimeout(pollStatus, firstPollDelayMs);
 
     async function pollStatus() {
       // A failed poll says nothing about the payment, and the next one follows.
@@ -42,7 +48,7 @@ export function useReceipt({ transaction: initialTransaction, transactionId, req
       isStopped = true;
       clearTimeout(timer);
     };
-  }, [isUnsettled, isActive, isOnline, id, requestId, durations, payments]);
+  }, [isUnsettled, isActive, isOnline, id, requestId, firstPollDelayMs, durations, payments]);
 
   useEffect(() => {
     if (requestId && id) payments.forgetIntent(requestId);
@@ -54,5 +60,10 @@ export function useReceipt({ transaction: initialTransaction, transactionId, req
     if (state) storeTransaction();
   }, [state]);
 
-  return { transaction, query, isUnrecorded: polledTransaction === null };
+  return {
+    transaction,
+    query,
+    hasPolled: polledTransaction !== undefined,
+    isUnrecorded: polledTransaction === null,
+  };
 }
