@@ -1,7 +1,7 @@
 import './mute-request-log.mjs';
 
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 
@@ -13,9 +13,9 @@ import { createContext } from '../../functions/src/create-context.js';
 import { createFileClock, createMemoryClock } from './clocks.mjs';
 import { createConsoleApp } from './console/create-console-app.mjs';
 import { bindActions, FEATURES } from './features/index.mjs';
+import { uploadRules } from './firestore-emulator.mjs';
 import { createFunctionsHost } from './functions-host.mjs';
 import { LOOPBACK_HOST, startListening } from './ports.mjs';
-import { ROOT_DIRECTORY } from './processes.mjs';
 import { createDevSettings, PROJECT_ID, REGION } from './settings.mjs';
 import { createSimulator } from './simulator/create-simulator.mjs';
 import { createSmsServer } from './simulator/sms-inbox.mjs';
@@ -24,16 +24,6 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 
 // Warnings report gateway faults, which tests cause on purpose.
 const ERROR_ONLY_LOGGER = { info() {}, warn() {}, error: console.error };
-
-async function uploadRules(projectId) {
-  const content = readFileSync(join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8');
-  const origin = `http://${process.env.FIRESTORE_EMULATOR_HOST}`;
-  const response = await fetch(`${origin}/emulator/v1/projects/${projectId}:securityRules`, {
-    method: 'PUT',
-    body: JSON.stringify({ rules: { files: [{ content }] } }),
-  });
-  if (!response.ok) throw new Error(`firestore.rules was rejected: ${await response.text()}`);
-}
 
 function getEmulatorPort(variableName) {
   return Number(process.env[variableName].split(':')[1]);

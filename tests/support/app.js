@@ -50,7 +50,7 @@ async function stopApp() {
 
 /**
  * Starts the app on a new phone, signed in as `user` if one is given. Returns the fake `phone` and
- * `restartApp`, which kills the app and starts it again with the same storage.
+ * `restartApp(whileStopped?)`, which kills the app and starts it again with the same storage.
  */
 export async function launchApp({ user, phoneState, durations, extraServices } = {}) {
   const { device, phone } = createFakeDevice(phoneState);
@@ -76,8 +76,9 @@ export async function launchApp({ user, phoneState, durations, extraServices } =
   }
   render(<App services={services} />);
 
-  async function restartApp() {
+  async function restartApp(whileStopped) {
     await stopApp();
+    whileStopped?.();
     render(<App services={createServices()} />);
   }
   return { phone, restartApp };
