@@ -6,6 +6,7 @@ import { formatTime, formatTimeOrDay } from '../utils/format-dates';
 import {
   formatTransactionTotal,
   getCounterpartyName,
+  getTransactionIcon,
   TRANSACTION_KINDS,
   TRANSACTION_STATES,
 } from '../utils/transaction-labels';
@@ -45,7 +46,10 @@ export default function TransactionRow({ transaction, isDayShown }) {
         kind === 'send' && !isCredit ? (
           <ContactAvatar name={name} />
         ) : (
-          <IconBadge icon={TRANSACTION_KINDS[kind].icon} tone={isCredit ? 'success' : 'primary'} />
+          <IconBadge
+            icon={getTransactionIcon(transaction)}
+            tone={isCredit ? 'success' : 'primary'}
+          />
         )
       }
       trailing={

@@ -10,6 +10,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
 import Wifi from 'lucide-react-native/icons/wifi';
 
+import { BILL_CATEGORIES } from './bill-categories';
 import { formatDataVolume, formatXof, localizeText } from './format-values';
 
 /** The icon and label of each value of a Transaction's `kind`. */
@@ -24,6 +25,12 @@ export const TRANSACTION_KINDS = {
   loan_repay: { icon: HandCoins, getLabel: () => t`Repayment` },
   purchase: { icon: ShoppingBag, getLabel: () => t`Purchase` },
 };
+
+/** Returns the icon of a Transaction or an intent: that of its kind, or of a bill's category. */
+export function getTransactionIcon({ kind, details }) {
+  const category = kind === 'bill' ? BILL_CATEGORIES[details?.category ?? details?.service] : null;
+  return (category ?? TRANSACTION_KINDS[kind]).icon;
+}
 
 export const TRANSACTION_STATES = {
   pending: { tone: 'warning', getLabel: () => t`Pending` },

@@ -12,12 +12,12 @@ import { formatXof } from '../../utils/format-values';
 import {
   formatTransactionTotal,
   getFundingLabel,
-  TRANSACTION_KINDS,
+  getTransactionIcon,
 } from '../../utils/transaction-labels';
 
 /** What the user is about to pay, and the choice of funding source if there is one. */
 export default function PaymentSummary({ payment, onSelectFundingSource }) {
-  const { kind, amountXof, feeXof, fundingSource, fundingSources, review } = payment;
+  const { amountXof, feeXof, fundingSource, fundingSources, review } = payment;
   const { name, subtitle, isPerson, rows = [], warnings = [] } = review;
   return (
     <>
@@ -26,7 +26,7 @@ export default function PaymentSummary({ payment, onSelectFundingSource }) {
           isPerson ? (
             <ContactAvatar name={name} />
           ) : (
-            <IconBadge icon={TRANSACTION_KINDS[kind].icon} />
+            <IconBadge icon={getTransactionIcon(payment)} />
           )
         }
         title={name}
