@@ -19,3 +19,27 @@ export function getLowestTicketPrice(event) {
   const prices = event.tiers.filter((tier) => tier.remaining > 0).map((tier) => tier.priceXof);
   return prices.length > 0 ? Math.min(...prices) : null;
 }
+
+/** Returns one valid ticket of `transaction` for each of `qrPayloads`, with all that its screen shows. */
+export function createTicketRecords({ id, userId, reference, details }, qrPayloads) {
+  const { eventId, title, startsAt, venue, locality, imageUrl, tierName, quantity } = details;
+  return qrPayloads.map((qrPayload, index) => ({
+    id: `${id}_${index + 1}`,
+    userId,
+    transactionId: id,
+    reference,
+    eventId,
+    title,
+    startsAt,
+    venue,
+    locality,
+    imageUrl,
+    tier: details.tierId,
+    tierName,
+    priceXof: details.unitPriceXof,
+    sequenceNumber: index + 1,
+    quantity,
+    qrPayload,
+    state: 'valid',
+  }));
+}

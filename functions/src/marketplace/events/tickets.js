@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { createTicketRecords } from '../../domain/events.js';
 import { RequestError } from '../../domain/request-error.js';
 import { releaseSeats } from './seats.js';
 
@@ -7,32 +8,17 @@ function createQrPayload() {
   return `TAMA-TICKET:${randomBytes(16).toString('hex').toUpperCase()}`;
 }
 
-/** Creates the tickets of a purchase. Each holds all that its screen shows, so it opens offline. */
-export function issueTickets({ db, clock }, dbTransaction, { id, userId, reference, details }) {
-  const { eventId, title, startsAt, venue, locality, imageUrl, tierName, quantity } = details;
-  const ticketIds = Array.from({ length: quantity }, (value, index) => `${id}_${index + 1}`);
-  for (const [index, ticketId] of ticketIds.entries()) {
-    dbTransaction.create(db.doc(`tickets/${ticketId}`), {
-      userId,
-      transactionId: id,
-      reference,
-      eventId,
-      title,
-      startsAt,
-      venue,
-      locality,
-      imageUrl,
-      tier: details.tierId,
-      tierName,
-      priceXof: details.unitPriceXof,
-      sequenceNumber: index + 1,
-      quantity,
-      qrPayload: createQrPayload(),
-      state: 'valid',
-      createdAt: clock.now(),
-    });
+/**
+ * Creates the tickets of a purchase. The Transaction also gets their `qrPayloads`, so the payment's
+ * reply is enough to open them offline.
+ */
+export function issueTickets({ db, clock }, dbTransaction, transaction) {
+  const qrPayloads = Array.from({ length: transaction.details.quantity }, createQrPayload);
+  const tickets = createTicketRecords(transaction, qrPayloads);
+  for (const { id, ...ticket } of tickets) {
+    dbTransaction.create(db.doc(`tickets/${id}`), { ...ticket, createdAt: clock.now() });
   }
-  return { ticketIds };
+  return { ticketIds: tickets.map(({ id }) => id), qrPayloads };
 }
 
 /**

@@ -7,9 +7,10 @@ import {
 } from '../../checkout/purchase-funding.js';
 import { formatDeliveryAddress, parseDeliveryAddress } from '../../domain/delivery-address.js';
 import { RequestError } from '../../domain/request-error.js';
-import { isOrderCancellable } from '../../domain/store.js';
+import { isOrderCancellable, ORDER_PROGRESS_STATES } from '../../domain/store.js';
 import { getPartnerAccount } from '../../ledger/accounts.js';
 import { toRecord } from '../../runtime/documents.js';
+import { documentIdSchema } from '../../runtime/schemas.js';
 import { setOrderState } from './orders.js';
 import { createOrderItem, getOrderTerms, orderItemsSchema } from './quote-order.js';
 import { assertInStock, readProducts, releaseStock, reserveStock } from './stock.js';
@@ -33,6 +34,7 @@ function createOrderRecord(transaction) {
   return {
     userId,
     transactionId: id,
+    cartId: transaction.details.cartId,
     reference,
     fundingSource,
     items,
@@ -49,16 +51,31 @@ function createOrderRecord(transaction) {
   };
 }
 
+/** Throws if the cart `cartId` of `userId` has an order that is pending or paid. */
+async function assertCartNotOrdered({ db }, userId, cartId) {
+  const { empty } = await db
+    .collection('orders')
+    .where('userId', '==', userId)
+    .where('cartId', '==', cartId)
+    .where('state', 'in', ORDER_PROGRESS_STATES)
+    .limit(1)
+    .get();
+  if (!empty) throw new RequestError('CART_ALREADY_ORDERED', `cartId ${cartId} has an order`);
+}
+
 /** An order has the id of its Transaction. It is 'placed' while that Transaction is pending. */
 export const placeOrderKind = {
   operation: 'placeOrder',
   inputFields: {
+    cartId: documentIdSchema.optional(),
     items: orderItemsSchema,
     address: addressSchema,
     fundingSource: purchaseFundingSchema,
   },
 
   async createQuote(context, { user, input }) {
+    const { cartId = null } = input;
+    if (cartId) await assertCartNotOrdered(context, user.id, cartId);
     const snapshots = await readProducts(context, context.db, input.items);
     assertInStock(input.items, snapshots);
     const items = input.items.map(({ qty }, index) => createOrderItem(snapshots[index], qty));
@@ -69,7 +86,7 @@ export const placeOrderKind = {
       amountXof: totalXof,
       counterparty: STORE_NAMES[user.language],
       payeeAccount: getPartnerAccount(STORE_SELLER_ID),
-      details: { items, ...terms, delivery: input.address },
+      details: { cartId, items, ...terms, delivery: input.address },
     });
   },
 
