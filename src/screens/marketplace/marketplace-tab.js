@@ -1,13 +1,109 @@
+import { t } from '@lingui/core/macro';
+import { isPastEvent } from '@tama/functions/domain/events';
+import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Tv from 'lucide-react-native/icons/tv';
+
+import { getEventsQuery, getFeaturedEventQuery, getOffersQuery } from '../../api/queries/shop';
+import ChoicePills from '../../components/ui/choice-pills';
 import ScreenLayout from '../../components/ui/screen-layout';
+import SectionTitle from '../../components/ui/section-title';
+import SkeletonBlock from '../../components/ui/skeleton-block';
+import TileGrid from '../../components/ui/tile-grid';
+import { RADIUS } from '../../constants/design-tokens';
+import { useQuery } from '../../hooks/use-query';
+import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
 import AccountNotices from '../home/account-notices';
 import HomeHeader from '../home/home-header';
+import CardRow from './card-row';
+import CardSkeleton from './card-skeleton';
+import EventTile from './events/event-tile';
+import FeaturedEvent, { FEATURED_EVENT_HEIGHT } from './events/featured-event';
+import { isUsableTicket } from './events/ticket-records';
+import { useSavedTickets, useTicketDownload } from './events/use-saved-tickets';
 import LiveScoresSection from './scores/live-scores-section';
+import ProductCard from './store/product-card';
 
-export default function MarketplaceTab() {
+const OFFER_CARD_STYLE = { width: 148 };
+
+function listShortcuts(ticketCount) {
+  return [
+    { value: 'MyTickets', label: ticketCount > 0 ? t`My tickets · ${ticketCount}` : t`My tickets` },
+    { value: 'MyCodes', label: t`My codes` },
+    { value: 'MyOrders', label: t`My orders` },
+  ];
+}
+
+export default function MarketplaceTab({ navigation }) {
+  const nowMs = useRuntime().clock.now();
+  const isOnline = useIsOnline();
+  const featuredEvents = useQuery(getFeaturedEventQuery(nowMs));
+  const events = useQuery(getEventsQuery(nowMs));
+  const offers = useQuery(getOffersQuery());
+  const ticketDownload = useTicketDownload();
+  const ticketCount = useSavedTickets().filter((ticket) => isUsableTicket(ticket, nowMs)).length;
+
+  const queries = [offers, featuredEvents, events, ticketDownload];
+  const isLoading = (query) => isOnline && !query.data && !query.error;
+  const listUpcoming = ({ data = [] }) => data.filter((event) => !isPastEvent(event, nowMs));
+  const featuredEvent = listUpcoming(featuredEvents)[0] ?? listUpcoming(events)[0];
+  const otherEvents = listUpcoming(events).filter(({ id }) => id !== featuredEvent.id);
+
+  const openScreen = (name, params) => () => navigation.navigate(name, params);
+  const tiles = [
+    { icon: Ticket, label: t`Events`, onPress: openScreen('Events') },
+    { icon: Gamepad2, label: t`Games & e-cards`, onPress: openScreen('Ecards') },
+    { icon: Trophy, label: t`Scores`, onPress: openScreen('Scores') },
+    { icon: ShoppingBag, label: t`Store`, onPress: openScreen('Store') },
+    { icon: Newspaper, label: t`Lifestyle`, onPress: openScreen('Lifestyle') },
+    { icon: Tv, label: t`TV & VOD`, onPress: openScreen('Tv') },
+  ];
+
   return (
-    <ScreenLayout isTab hero={<HomeHeader />}>
-      <AccountNotices />
+    <ScreenLayout
+      isTab
+      hero={<HomeHeader />}
+      onRefresh={() => Promise.all(queries.map((query) => query.refresh()))}
+    >
+      <AccountNotices queries={queries} />
+      {isLoading(featuredEvents) ? (
+        <SkeletonBlock height={FEATURED_EVENT_HEIGHT} radius={RADIUS.card} />
+      ) : (
+        featuredEvent && <FeaturedEvent event={featuredEvent} />
+      )}
+      <TileGrid tiles={tiles} columnCount={3} />
+      <ChoicePills options={listShortcuts(ticketCount)} onChange={navigation.navigate} />
       <LiveScoresSection />
+      {isLoading(offers) && <CardSkeleton columnCount={2} imageHeight={148} />}
+      {offers.data?.length > 0 && (
+        <>
+          <SectionTitle
+            title={t`Current offers`}
+            action={{ label: t`See all`, onPress: openScreen('Store', { filter: 'offers' }) }}
+          />
+          <CardRow>
+            {offers.data.map((product) => (
+              <ProductCard key={product.id} product={product} style={OFFER_CARD_STYLE} />
+            ))}
+          </CardRow>
+        </>
+      )}
+      {otherEvents.length > 0 && (
+        <>
+          <SectionTitle
+            title={t`Going out`}
+            action={{ label: t`See all`, onPress: openScreen('Events') }}
+          />
+          <CardRow>
+            {otherEvents.map((event) => (
+              <EventTile key={event.id} event={event} />
+            ))}
+          </CardRow>
+        </>
+      )}
     </ScreenLayout>
   );
 }

@@ -1,1 +1,29 @@
-export default {};
+import { plural, t } from '@lingui/core/macro';
+
+import { formatXof, localizeText } from '../../utils/format-values';
+import TicketsHighlight from './events/tickets-highlight';
+import OrderHighlight from './store/order-highlight';
+import { describeItemCount, formatDeliveryFee } from './store/order-labels';
+import OrderReceiptActions from './store/order-receipt-actions';
+
+export default {
+  buyTicket: {
+    getTitle: ({ details: { quantity } }) =>
+      plural(quantity, { one: 'Your ticket is ready', other: 'Your # tickets are ready' }),
+    getRows: ({ details }) => [
+      { label: t`Event`, value: localizeText(details.title) },
+      { label: t`Tickets`, value: `${details.quantity} × ${localizeText(details.tierName)}` },
+    ],
+    Highlight: TicketsHighlight,
+  },
+
+  placeOrder: {
+    getTitle: () => t`Order confirmed`,
+    getRows: ({ details }) => [
+      { label: describeItemCount(details.items), value: formatXof(details.subtotalXof) },
+      { label: t`Delivery`, value: formatDeliveryFee(details.deliveryFeeXof) },
+    ],
+    Highlight: OrderHighlight,
+    Actions: OrderReceiptActions,
+  },
+};

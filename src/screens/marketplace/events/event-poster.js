@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import CatalogImage from '../../../components/catalog-image';
+import FlexBox from '../../../components/ui/flex-box';
+import StatusPill from '../../../components/ui/status-pill';
+import StyledText from '../../../components/ui/styled-text';
+import { SPACE } from '../../../constants/design-tokens';
+import { localizeText } from '../../../utils/format-values';
+
+/** The artwork of an event or a ticket, with its title between an optional `badge` and `caption`. */
+export default function EventPoster({
+  event,
+  badge,
+  caption,
+  titleVariant = 'heading',
+  style,
+  children,
+}) {
+  return (
+    <CatalogImage imageUrl={event.imageUrl} contentPosition="right" style={style}>
+      {children}
+      <FlexBox align="flex-start" gap="xs" style={styles.text}>
+        {badge && <StatusPill tone="warning" label={badge} />}
+        <StyledText variant={titleVariant} color="onHeader">
+          {localizeText(event.title)}
+        </StyledText>
+        {caption && (
+          <StyledText variant="small" color="onHeader">
+            {caption}
+          </StyledText>
+        )}
+      </FlexBox>
+    </CatalogImage>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The artwork's motif takes the right side.
+  text: { width: '56%', marginTop: 'auto', padding: SPACE.lg, paddingRight: 0 },
+});

@@ -1,0 +1,7 @@
+import { useBalanceQuery, useUser } from '../../hooks/use-account';
+
+/** Returns the ways to pay for tickets and orders. It keeps the balance current for the payment sheet. */
+export function useFundingSources() {
+  useBalanceQuery();
+  return useUser()?.hasWallet === false ? ['card'] : ['wallet', 'card'];
+}
