@@ -1,8 +1,9 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { RequestError } from '@tama/functions/domain/request-error';
 import { getTvSubscriptionState } from '@tama/functions/domain/tv-subscription';
 
 import { localizeText } from '../utils/format-values';
+import { formatDayCount } from '../utils/tv-labels';
 import { getTvSubscriptionsQuery, TV_PLANS_QUERY } from './queries/content';
 
 function createSubscriptionIntent({ id, name, priceXof, periodDays }) {
@@ -15,7 +16,7 @@ function createSubscriptionIntent({ id, name, priceXof, periodDays }) {
       title: t`Confirm the subscription`,
       name: localizeText(name),
       subtitle: t`No automatic renewal`,
-      rows: [{ label: t`Duration`, value: plural(periodDays, { one: '# day', other: '# days' }) }],
+      rows: [{ label: t`Duration`, value: formatDayCount(periodDays) }],
     },
   };
 }

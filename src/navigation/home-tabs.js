@@ -6,6 +6,7 @@ import { getUserQuery } from '../api/queries/account';
 import { useQuery } from '../hooks/use-query';
 import { useRuntime, useUserId } from '../hooks/use-runtime';
 import LineTab from '../screens/line/line-tab';
+import { useMyCodes } from '../screens/marketplace/ecards/use-my-codes';
 import MarketplaceTab from '../screens/marketplace/marketplace-tab';
 import WalletTab from '../screens/wallet/wallet-tab';
 import { localizeScreens } from './localize-screens';
@@ -17,6 +18,8 @@ const TAB_SCREENS = localizeScreens({ LineTab, WalletTab, MarketplaceTab });
 export default function HomeTabs({ navigation }) {
   const { sessionStore, statusStore } = useRuntime();
   useQuery(getUserQuery(useUserId()), { isLive: true });
+  // Codes must be on the phone before the connection ends, even if My codes was never opened.
+  useMyCodes();
 
   // The app was closed during a payment, so its outcome is the first thing to show.
   useEffect(() => {

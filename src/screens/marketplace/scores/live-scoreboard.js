@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import FlexBox from '../../../components/ui/flex-box';
 import SoundRings from '../../../components/ui/sound-rings';
 import StyledText from '../../../components/ui/styled-text';
@@ -29,7 +31,9 @@ export default function LiveScoreboard({ match }) {
       aria-label={describeMatch(match)}
       style={styles.board}
     >
-      <SoundRings size={280} style={styles.rings} />
+      <FlexBox align="center" justify="center" style={StyleSheet.absoluteFill}>
+        <SoundRings />
+      </FlexBox>
       <TeamColumn teamName={match.home} />
       <FlexBox align="center" gap="sm">
         <StyledText variant="hero" color="onHeader" style={styles.score}>
@@ -50,6 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.header,
   },
-  rings: { top: '50%', left: '50%', transform: [{ translateX: -132 }, { translateY: -116 }] },
   score: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,0 +1,97 @@
+import { t } from '@lingui/core/macro';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+
+import { getEcardProductQuery } from '../../../api/queries/content';
+import ArtworkHero from '../../../components/artwork-hero';
+import ConnectionNotice from '../../../components/connection-notice';
+import ActionButton from '../../../components/ui/action-button';
+import FlexBox from '../../../components/ui/flex-box';
+import IconBadge from '../../../components/ui/icon-badge';
+import ListRow from '../../../components/ui/list-row';
+import ScreenLayout from '../../../components/ui/screen-layout';
+import SectionTitle from '../../../components/ui/section-title';
+import StyledText from '../../../components/ui/styled-text';
+import { useQuery } from '../../../hooks/use-query';
+import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
+import { formatXof, localizeText } from '../../../utils/format-values';
+import DenominationOption from './denomination-option';
+import { ECARD_CATEGORIES } from './ecard-categories';
+
+function createEcardIntent(product, { denominationXof, label }) {
+  return {
+    callable: 'buyEcard',
+    payload: { productId: product.id, denominationXof },
+    kind: 'purchase',
+    amountXof: denominationXof,
+    review: {
+      title: t`Confirm the purchase`,
+      name: product.name,
+      subtitle: label ? localizeText(label) : t`E-card`,
+      warnings: [t`A delivered code cannot be refunded.`],
+    },
+  };
+}
+
+/** Route params: `product`, shown until the server's copy says what is still on sale. */
+export default function EcardProductScreen({ route }) {
+  const { payments } = useRuntime();
+  const isOnline = useIsOnline();
+  const query = useQuery(getEcardProductQuery(route.params.product.id), { isLive: true });
+  const [selectedXof, setSelectedXof] = useState(null);
+
+  const product = query.data ?? route.params.product;
+  const denominations = product.denominations.map((denomination) => ({
+    ...denomination,
+    isAvailable: product.isAvailable && denomination.isAvailable,
+  }));
+  const availableDenominations = denominations.filter(({ isAvailable }) => isAvailable);
+  const selection =
+    availableDenominations.find(({ denominationXof }) => denominationXof === selectedXof) ??
+    availableDenominations[0];
+
+  const price = selection && formatXof(selection.denominationXof);
+  const footer = (
+    <ActionButton
+      label={selection ? t`Buy · ${price}` : t`Sold out`}
+      isDisabled={!selection || !isOnline}
+      onPress={() => payments.requestPayment(createEcardIntent(product, selection))}
+    />
+  );
+  const { icon } = ECARD_CATEGORIES[product.category];
+
+  return (
+    <ScreenLayout hero={<ArtworkHero imageUrl={product.imageUrl} icon={icon} />} footer={footer}>
+      <ConnectionNotice queries={[query]} />
+      <FlexBox gap="xs">
+        <StyledText variant="display" role="heading">
+          {product.name}
+        </StyledText>
+        <StyledText color="textSecondary">{localizeText(product.description)}</StyledText>
+      </FlexBox>
+      <SectionTitle title={t`Choose your card`} />
+      <FlexBox gap="sm" role="radiogroup">
+        {denominations.map((denomination) => (
+          <DenominationOption
+            key={denomination.denominationXof}
+            denomination={denomination}
+            isSelected={denomination === selection}
+            onSelect={() => setSelectedXof(denomination.denominationXof)}
+          />
+        ))}
+      </FlexBox>
+      <FlexBox>
+        <ListRow
+          leading={<IconBadge icon={Zap} />}
+          title={t`Instant code`}
+          subtitle={t`It shows once you have paid, and stays in My codes.`}
+        />
+        <ListRow
+          leading={<IconBadge icon={icon} />}
+          title={t`How to use it`}
+          subtitle={localizeText(product.instructions)}
+        />
+      </FlexBox>
+    </ScreenLayout>
+  );
+}
