@@ -33,6 +33,8 @@ export function createFakeDevice(initialState = {}) {
     openedUrls: [],
     clipboardText: null,
     sharedItems: [],
+    canShareDocuments: true,
+    documentFiles: [],
     hapticSignals: [],
     setConnected(isConnected) {
       phone.isConnected = isConnected;
@@ -41,9 +43,21 @@ export function createFakeDevice(initialState = {}) {
     ...initialState,
   };
 
+  async function shareDocument(document) {
+    if (!phone.canShareDocuments) throw new Error('canShareDocuments is false');
+    phone.documentFiles = [document];
+  }
+
   const device = {
     createUuid,
     WebView: createFakeWebView(phone),
+    documents: {
+      sharePdf: shareDocument,
+      shareCsv: shareDocument,
+      async deleteAll() {
+        phone.documentFiles = [];
+      },
+    },
     files: {
       readText: (name) => phone.storage.getItem(name),
       writeText: (name, text) => phone.storage.setItem(name, text),

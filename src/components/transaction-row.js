@@ -17,7 +17,8 @@ import ListRow from './ui/list-row';
 import StatusPill from './ui/status-pill';
 import StyledText from './ui/styled-text';
 
-function getKindLabel({ kind, direction }) {
+function getKindLabel({ kind, direction, operation }) {
+  if (operation === 'cashDeposit') return t`Cash deposit`;
   if (kind === 'send') return direction === 'in' ? t`Received` : t`Sent`;
   return TRANSACTION_KINDS[kind].getLabel();
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { biometrics } from './biometrics';
 import { contacts } from './contacts';
+import { documents } from './documents';
 import { files } from './files';
 import { haptics } from './haptics';
 import { links } from './links';
@@ -15,6 +16,7 @@ import WebView from './web-view';
 export const nativeDevice = {
   biometrics,
   contacts,
+  documents,
   files,
   haptics,
   links,

@@ -56,7 +56,7 @@ export function createSessionActions({ api, device, durations, sessionStore, cac
     sessionStore.setState(SIGNED_OUT_STATE);
     statusStore.setState(SIGNED_OUT_STATUS);
     cache.assignOwner(null);
-    await Promise.all([deleteDeviceCredential(), api.signOut()]);
+    await Promise.all([deleteDeviceCredential(), device.documents.deleteAll(), api.signOut()]);
   }
 
   return {

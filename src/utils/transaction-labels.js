@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { getTotalXof } from '@tama/functions/domain/fees';
 import { formatMobileNumber } from '@tama/functions/domain/mobile-number';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import Banknote from 'lucide-react-native/icons/banknote';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -27,7 +28,8 @@ export const TRANSACTION_KINDS = {
 };
 
 /** Returns the icon of a Transaction or an intent: that of its kind, or of a bill's category. */
-export function getTransactionIcon({ kind, details }) {
+export function getTransactionIcon({ kind, operation, details }) {
+  if (operation === 'cashDeposit') return Banknote;
   const category = kind === 'bill' ? BILL_CATEGORIES[details?.category ?? details?.service] : null;
   return (category ?? TRANSACTION_KINDS[kind]).icon;
 }

@@ -1,1 +1,4 @@
-export default {};
+import HistoryScreen from './history-screen';
+import MonthlySummaryScreen from './monthly-summary-screen';
+
+export default { History: HistoryScreen, MonthlySummary: MonthlySummaryScreen };

@@ -3,17 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useRef } from 'react';
 
+import { getBalanceQuery } from '../../api/queries/account';
 import ActionButton from '../../components/ui/action-button';
 import NoticeBanner from '../../components/ui/notice-banner';
 import ScreenLayout from '../../components/ui/screen-layout';
-import { useBalanceQuery } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
+import { useQuery } from '../../hooks/use-query';
 import { useRuntime, useStatus } from '../../hooks/use-runtime';
 import { getErrorMessage } from '../../utils/error-messages';
 import { formatXof } from '../../utils/format-values';
 import OutcomeHero from './outcome-hero';
 import ReceiptCard from './receipt-card';
 import { getReceiptPresenter } from './receipt-presenters';
+
+// Any other payment may be the suspended one itself, paid in another way.
+const TOP_UP_OPERATIONS = ['bankTopup', 'cashDeposit', 'topUpLine'];
 
 function OutcomeNotice({ transaction }) {
   const { state, direction, failureReason, amountXof, feeXof } = transaction;
@@ -39,10 +43,9 @@ function OutcomeNotice({ transaction }) {
   );
 }
 
-/** Reopens the payment that the user left for this top-up, against the live balance. */
+/** Reopens the payment that the user left for this top-up. */
 function ResumeButton({ intent }) {
   const { payments, statusStore } = useRuntime();
-  useBalanceQuery();
   const { name } = intent.review;
 
   function resumePayment() {
@@ -67,6 +70,10 @@ export default function SettledReceipt({ transaction, isNew }) {
     if (isNewSuccess) device.haptics.signalSuccess();
   }, [device, isNewSuccess]);
 
+  // The sheet of a resumed payment checks the cached balance, which must include this top-up.
+  const isNewTopUp = isNewSuccess && TOP_UP_OPERATIONS.includes(transaction.operation);
+  useQuery(isNewTopUp ? getBalanceQuery(transaction.userId) : null, { isLive: true });
+
   const { getTitle, PrivateHighlight, Actions } = getReceiptPresenter(transaction);
   const titles = {
     succeeded: getTitle(transaction),
@@ -75,7 +82,7 @@ export default function SettledReceipt({ transaction, isNew }) {
   };
   const footer = (
     <>
-      {isNewSuccess && suspendedIntent ? (
+      {isNewTopUp && suspendedIntent ? (
         <ResumeButton intent={suspendedIntent} />
       ) : (
         <ActionButton
