@@ -1,3 +1,5 @@
+import { createFakeCamera } from './camera';
+import { createFakeLocation } from './location';
 import { createFakeWebView } from './web-view';
 
 function createMemoryStorage() {
@@ -28,6 +30,12 @@ export function createFakeDevice(initialState = {}) {
     hasBiometrics: false,
     acceptsBiometricPrompt: true,
     deviceCredential: null,
+    hasCameraPermission: false,
+    acceptsCameraPrompt: true,
+    scanner: null,
+    hasLocationPermission: false,
+    acceptsLocationPrompt: true,
+    position: { latitude: 5.3236, longitude: -4.0197 },
     contactResult: { status: 'cancelled' },
     canOpenUrls: true,
     openedUrls: [],
@@ -90,6 +98,8 @@ export function createFakeDevice(initialState = {}) {
         phone.deviceCredential = null;
       },
     },
+    camera: createFakeCamera(phone),
+    location: createFakeLocation(phone),
     contacts: { pickContact: async () => phone.contactResult },
     haptics: {
       signalSuccess: () => phone.hapticSignals.push('success'),

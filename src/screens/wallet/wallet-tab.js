@@ -17,6 +17,7 @@ import { useIsOnline, useUserId } from '../../hooks/use-runtime';
 import AccountNotices from '../home/account-notices';
 import HomeHeader from '../home/home-header';
 import WalletSummary from '../home/wallet-summary';
+import LoanNotice from './loan/loan-notice';
 import NoWalletMessage from './no-wallet-message';
 
 const RECENT_ROW_COUNT = 5;
@@ -63,6 +64,7 @@ export default function WalletTab({ navigation }) {
     >
       <AccountNotices queries={[balance, history]} />
       {hasWallet ? <TileGrid tiles={tiles} /> : <NoWalletMessage />}
+      {hasWallet && <LoanNotice />}
       <SectionTitle
         title={t`History`}
         action={{ label: t`See all`, onPress: openScreen('History') }}
