@@ -16,9 +16,10 @@ export const DEFAULT_MODES = {
   checkout: 'approve',
 };
 
-function createGatewayGuard(modes) {
+function createGatewayGuard(simulator) {
   return (request, response, next) => {
-    const mode = modes[request.params.gateway];
+    simulator.onGatewayRequest?.(request);
+    const mode = simulator.modes[request.params.gateway];
     if (mode === 'unreachable') return response.destroy();
     if (mode === 'error') return response.status(503).json({ errorCode: 'genericError' });
     if (request.get('X-API-Key') === API_KEY) return next();
@@ -30,6 +31,7 @@ function createGatewayGuard(modes) {
 /**
  * Creates the partner simulator. `partnerApp` serves the gateway APIs under `/<gateway>`, and
  * `publicApp` serves what a phone opens, such as hosted pages and artwork, at `publicOrigin`.
+ * An optional `onGatewayRequest(request)` member runs before each API request, and can set its mode.
  */
 export function createSimulator({ clock, settings, publicOrigin }) {
   const modes = { ...DEFAULT_MODES };
@@ -64,9 +66,10 @@ export function createSimulator({ clock, settings, publicOrigin }) {
     smsInbox: [],
     book: createPaymentBook((gateway) => modes[gateway]),
     money: { nameResolvers: [({ msisdn }) => msisdn && simRegistry.getName(msisdn)], effects: {} },
-    partnerApp: express().use(express.json()).use('/:gateway', createGatewayGuard(modes)),
+    partnerApp: express().use(express.json()),
     publicApp: express(),
   };
+  simulator.partnerApp.use('/:gateway', createGatewayGuard(simulator));
   simulator.partnerApp.use('/money', createMoneyRouter(simulator));
   return simulator;
 }

@@ -1,0 +1,69 @@
+// Usage: npm run simulate -- [--seed N] [--operations M] [--concurrency C]
+// Exits with 1 on a violation and 2 on a usage error.
+import { parseArgs } from 'node:util';
+
+import { ensureEmulators } from '../backend/emulators.mjs';
+import { runScript } from '../backend/processes.mjs';
+import { startBackend } from '../backend/start-backend.mjs';
+import { checkWorld } from './model/check-world.mjs';
+import { GATEWAY_TIMEOUT_MS, runSimulation } from './run-simulation.mjs';
+
+const PROGRESS_INTERVAL = 500;
+const MAX_PRINTED_VIOLATIONS = 50;
+
+const { values } = parseArgs({
+  options: {
+    seed: { type: 'string', default: '1' },
+    operations: { type: 'string', default: '1000' },
+    concurrency: { type: 'string', default: '12' },
+  },
+});
+if (!Object.values(values).every((value) => /^[1-9]\d*$/.test(value))) {
+  console.error('--seed, --operations and --concurrency must be positive integers.');
+  process.exit(2);
+}
+const seed = Number(values.seed);
+const operationCount = Number(values.operations);
+const concurrency = Number(values.concurrency);
+
+function printCounts(title, counts) {
+  console.log(`\n${title}`);
+  for (const [name, count] of Object.entries(counts).sort(([, left], [, right]) => right - left)) {
+    console.log(`${String(count).padStart(7)}  ${name}`);
+  }
+}
+
+function printReport({ counts }, { stateCounts, violations }) {
+  printCounts('Operations', counts.operations);
+  printCounts('Faults', counts.faults);
+  printCounts('Crashes (last step | step that never ran)', counts.crashPoints);
+  printCounts('Refusals', counts.refusals);
+  console.log('\nPayments by kind and final state');
+  console.table(stateCounts);
+  for (const { code, operationIndex, message } of violations.slice(0, MAX_PRINTED_VIOLATIONS)) {
+    console.log(`${code} seed ${seed} operation ${operationIndex ?? 'unknown'}: ${message}`);
+  }
+}
+
+await runScript(async (addCleanup) => {
+  await ensureEmulators(addCleanup);
+  const backend = await startBackend({ gatewayTimeoutMs: GATEWAY_TIMEOUT_MS });
+  addCleanup(() => backend.stop());
+
+  const startedAt = Date.now();
+  const getElapsedSeconds = () => Math.round((Date.now() - startedAt) / 1000);
+  function onProgress(count) {
+    if (count % PROGRESS_INTERVAL === 0)
+      console.log(`${count} operations, ${getElapsedSeconds()} s`);
+  }
+  const world = await runSimulation(backend, { seed, operationCount, concurrency, onProgress });
+  const report = await checkWorld(world);
+  printReport(world, report);
+
+  const violationCount = report.violations.length;
+  console.log(
+    `Seed ${seed}: ${operationCount} operations by ${world.users.length} users in ` +
+      `${getElapsedSeconds()} s, ${violationCount} violations`,
+  );
+  return violationCount > 0 ? 1 : 0;
+});
