@@ -1,5 +1,5 @@
 import { RequestError } from '../domain/request-error.js';
-import { iterateRecords } from '../runtime/documents.js';
+import { processDueRecords } from '../runtime/jobs.js';
 import { writeDeviceCredentialHash } from './device-credential.js';
 import { sendSecurityNotice } from './security-notices.js';
 
@@ -51,21 +51,19 @@ export async function completeResetIfDue(context, userId, pinRecord) {
   return (await reference.get()).data();
 }
 
+function completeStoredReset(context, pinRecord) {
+  return completeResetIfDue(context, pinRecord.id, pinRecord);
+}
+
 /** Completes the due resets of users who have made no PIN check since, to end their sessions. */
 export const completePinResets = {
   schedule: 'every 5 minutes',
 
-  async run(context) {
-    const query = context.db
-      .collection('pins')
-      .where('pendingReset.effectiveAt', '<=', context.clock.now())
-      .orderBy('pendingReset.effectiveAt');
-    for await (const pinRecord of iterateRecords(query)) {
-      try {
-        await completeResetIfDue(context, pinRecord.id, pinRecord);
-      } catch (error) {
-        context.logger.error(`PIN reset of user ${pinRecord.id} did not complete`, error);
-      }
-    }
+  run(context) {
+    const dueResets = {
+      query: context.db.collection('pins'),
+      dueField: 'pendingReset.effectiveAt',
+    };
+    return processDueRecords(context, dueResets, completeStoredReset);
   },
 };

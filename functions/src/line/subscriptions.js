@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../domain/time.js';
 import { createNotification } from '../notifications/create-notification.js';
-import { iterateRecords, toRecord } from '../runtime/documents.js';
+import { toRecord } from '../runtime/documents.js';
+import { processDueRecords, updateIfDue } from '../runtime/jobs.js';
 
 const MAX_LISTED_COUNT = 20;
 const EXPIRED_FIELDS = { state: 'expired', nextCheckAt: null };
@@ -51,25 +52,19 @@ async function isRenewed(context, { userId, passId, endAt }) {
 }
 
 async function checkSubscription(context, subscription) {
-  const { id, userId, passId, name, endAt, nextCheckAt } = subscription;
-  const reference = context.db.doc(`subscriptions/${id}`);
+  const { id, userId, passId, name, endAt } = subscription;
+  const path = `subscriptions/${id}`;
   if (context.clock.now() >= endAt) {
-    await reference.update(EXPIRED_FIELDS);
+    await context.db.doc(path).update(EXPIRED_FIELDS);
     return;
   }
 
   const needsReminder = !(await isRenewed(context, subscription));
-  await context.db.runTransaction(async (dbTransaction) => {
-    const snapshot = await dbTransaction.get(reference);
-    if (snapshot.get('nextCheckAt') !== nextCheckAt) return;
+  const params = { passId, name, endAt };
+  const reminder = { userId, type: 'pass_expiring', subjectId: id, params };
+  await updateIfDue(context, { path, dueField: 'nextCheckAt' }, (dbTransaction, reference) => {
     dbTransaction.update(reference, { nextCheckAt: endAt });
-    if (!needsReminder) return;
-    createNotification(context, dbTransaction, {
-      userId,
-      type: 'pass_expiring',
-      subjectId: id,
-      params: { passId, name, endAt },
-    });
+    if (needsReminder) createNotification(context, dbTransaction, reminder);
   });
 }
 
@@ -77,13 +72,8 @@ async function checkSubscription(context, subscription) {
 export const checkSubscriptions = {
   schedule: 'every 1 minutes',
 
-  async run(context) {
-    const dueSubscriptions = context.db
-      .collection('subscriptions')
-      .where('nextCheckAt', '<=', context.clock.now())
-      .orderBy('nextCheckAt');
-    for await (const subscription of iterateRecords(dueSubscriptions)) {
-      await checkSubscription(context, subscription);
-    }
+  run(context) {
+    const query = context.db.collection('subscriptions');
+    return processDueRecords(context, { query, dueField: 'nextCheckAt' }, checkSubscription);
   },
 };

@@ -1,27 +1,25 @@
 import { getLoanState, getRepaymentXof } from '../domain/lending-policy.js';
 import { MINUTE_MS } from '../domain/time.js';
 import { createNotification } from '../notifications/create-notification.js';
-import { getRecord, iterateRecords, toRecord } from '../runtime/documents.js';
+import { getRecord } from '../runtime/documents.js';
+import { processDueRecords, updateIfDue } from '../runtime/jobs.js';
 import { formatReminderSms, getCurrentReminder } from './reminders.js';
 
 const SMS_RETRY_DELAY_MS = 10 * MINUTE_MS;
-const WORKER_COUNT = 10;
 
 /**
  * Stores the loan's current state and inbox item, and advances `nextCheckAt`, so that one of any
  * concurrent runs sends the SMS. Resolves to the reminder type, or null if there is none to send.
  */
 function claimReminder(context, loanId) {
-  const { db, clock } = context;
-  return db.runTransaction(async (dbTransaction) => {
-    const snapshot = await dbTransaction.get(db.doc(`loans/${loanId}`));
-    const loan = toRecord(snapshot);
-    const nowMs = clock.now();
-    if (!loan?.nextCheckAt || loan.nextCheckAt > nowMs || loan.repaymentId) return null;
+  const target = { path: `loans/${loanId}`, dueField: 'nextCheckAt' };
+  return updateIfDue(context, target, (dbTransaction, reference, loan) => {
+    if (loan.repaymentId) return null;
 
+    const nowMs = context.clock.now();
     const { type, nextCheckAt } = getCurrentReminder(loan, nowMs);
     const state = getLoanState(loan, nowMs);
-    dbTransaction.update(snapshot.ref, { state, lastReminder: type, nextCheckAt });
+    dbTransaction.update(reference, { state, lastReminder: type, nextCheckAt });
     // On an SMS retry the inbox item exists, and writing it again would mark it unread.
     if (loan.lastReminder !== type) {
       const { userId, dueAt } = loan;
@@ -57,21 +55,8 @@ async function remindBorrower(context, loan) {
 export const processDueLoans = {
   schedule: '*/30 8-19 * * *',
 
-  async run(context) {
-    const dueLoans = iterateRecords(
-      context.db
-        .collection('loans')
-        .where('nextCheckAt', '<=', context.clock.now())
-        .orderBy('nextCheckAt'),
-    );
-
-    async function remindBorrowers() {
-      for await (const loan of dueLoans) {
-        await remindBorrower(context, loan).catch((error) =>
-          context.logger.error(`reminder did not complete for loan ${loan.id}`, error),
-        );
-      }
-    }
-    await Promise.all(Array.from({ length: WORKER_COUNT }, remindBorrowers));
+  run(context) {
+    const query = context.db.collection('loans');
+    return processDueRecords(context, { query, dueField: 'nextCheckAt' }, remindBorrower);
   },
 };

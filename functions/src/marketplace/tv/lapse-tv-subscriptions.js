@@ -1,23 +1,16 @@
-import { getTvSubscriptionState } from '../../domain/tv-subscription.js';
 import { createNotification } from '../../notifications/create-notification.js';
-import { iterateRecords, toRecord } from '../../runtime/documents.js';
+import { processDueRecords, updateIfDue } from '../../runtime/jobs.js';
 
-function lapseSubscription(context, subscriptionId) {
-  const { db, clock } = context;
-  const reference = db.doc(`tvSubscriptions/${subscriptionId}`);
-
-  return db.runTransaction(async (dbTransaction) => {
-    // A renewal or another run may have changed the subscription since the query.
-    const subscription = toRecord(await dbTransaction.get(reference));
-    const state = getTvSubscriptionState(subscription, clock.now());
-    if (state === subscription.state) return;
-
-    const { userId, planId, planName, renewsAt } = subscription;
-    dbTransaction.update(reference, { state });
+function lapseSubscription(context, { id }) {
+  const target = { path: `tvSubscriptions/${id}`, dueField: 'renewsAt' };
+  return updateIfDue(context, target, (dbTransaction, reference, subscription) => {
+    const { state, userId, planId, planName, renewsAt } = subscription;
+    if (state !== 'active') return;
+    dbTransaction.update(reference, { state: 'lapsed' });
     createNotification(context, dbTransaction, {
       userId,
       type: 'tv_subscription_lapsed',
-      subjectId: subscriptionId,
+      subjectId: id,
       params: { planId, planName, renewsAt },
     });
   });
@@ -27,12 +20,8 @@ function lapseSubscription(context, subscriptionId) {
 export const lapseTvSubscriptions = {
   schedule: 'every 15 minutes',
 
-  async run(context) {
-    const query = context.db
-      .collection('tvSubscriptions')
-      .where('state', '==', 'active')
-      .where('renewsAt', '<=', context.clock.now())
-      .orderBy('renewsAt');
-    for await (const { id } of iterateRecords(query)) await lapseSubscription(context, id);
+  run(context) {
+    const query = context.db.collection('tvSubscriptions').where('state', '==', 'active');
+    return processDueRecords(context, { query, dueField: 'renewsAt' }, lapseSubscription);
   },
 };
