@@ -12,6 +12,7 @@ import {
   setGatewayMode,
 } from '../support/backend.mjs';
 import { applyLoan, createUserWithLoan, freezeClock, getLoan } from '../support/loans.mjs';
+import { acceptRequest, createReturnRequest } from '../support/money-requests.mjs';
 
 await actions.seedCatalog();
 
@@ -34,6 +35,14 @@ test('a recent wallet is told when it becomes eligible', async () => {
   const { reason, eligibleAt } = await getEligibility(user);
 
   assert.deepEqual([reason, eligibleAt], ['WALLET_TOO_RECENT', Date.parse('2027-01-31T10:00:00Z')]);
+});
+
+test('returning a send does not count as a payment', async () => {
+  const { recipient, moneyRequest } = await createReturnRequest();
+
+  await acceptRequest(moneyRequest);
+
+  assert.equal((await getEligibility(recipient)).paymentCount, 0);
 });
 
 test('only succeeded wallet debits count towards the three payments', async () => {

@@ -12,11 +12,15 @@ import {
 import { getRecord } from '../runtime/documents.js';
 import { readBorrower } from './borrowers.js';
 
-/** Counts the user's succeeded wallet debits, up to the number that the policy requires. */
-async function countWalletPayments({ db }, userId) {
+/**
+ * Counts the user's succeeded wallet debits, up to the number that the policy requires. The return
+ * of a send is not a payment kind, so it does not count.
+ */
+async function countWalletPayments({ db, paymentKinds }, userId) {
   const snapshot = await db
     .collection('transactions')
     .where('userId', '==', userId)
+    .where('operation', 'in', Object.keys(paymentKinds))
     .where('fundingSource', '==', 'wallet')
     .where('direction', '==', 'out')
     .where('state', '==', 'succeeded')
