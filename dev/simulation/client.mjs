@@ -79,7 +79,7 @@ export async function pollIntent(world, operation, intent) {
 }
 
 /** Acts on the hosted page of `intent`, if it has an open one. */
-export async function useCheckoutPage(world, operation, intent) {
+export async function actOnCheckoutPage(world, operation, intent) {
   const session = world.findPartnerPayment(intent);
   if (session?.gateway !== 'checkout' || getSessionStatus(session) !== 'open') return;
   const { random, hasFaults } = operation;
@@ -101,7 +101,7 @@ async function completeIntent(world, operation, intent) {
   while (!(await sendIntent(world, operation, intent)) && random.drawBoolean(0.8)) {
     world.count('faults', 'client retry');
   }
-  await useCheckoutPage(world, operation, intent);
+  await actOnCheckoutPage(world, operation, intent);
   if (intent.reportedStates.has('pending') && random.drawBoolean(0.4)) {
     await pollIntent(world, operation, intent);
   }

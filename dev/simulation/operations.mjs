@@ -2,7 +2,7 @@
 import { DAY_MS, MINUTE_MS } from '../../functions/src/domain/time.js';
 import { jobs } from '../../functions/src/features.js';
 import { refundTransaction } from '../../functions/src/support/refund-transaction.js';
-import { makePayment, pollIntent, sendIntent, useCheckoutPage } from './client.mjs';
+import { makePayment, pollIntent, sendIntent, actOnCheckoutPage } from './client.mjs';
 import { INTENT_CREATORS } from './intents.mjs';
 import { invokeCallable, invokeEndpoint, invokeServer } from './invocations.mjs';
 import { deliverCallback } from './partner-faults.mjs';
@@ -39,7 +39,7 @@ async function resolveAtPartner(world, operation, intent) {
   const { correlationId } = intent;
   const payment = world.findPartnerPayment(intent);
   if (payment.gateway === 'checkout' && !payment.isAuthorized) {
-    return useCheckoutPage(world, operation, intent);
+    return actOnCheckoutPage(world, operation, intent);
   }
   const resolution = operation.random.drawKey(RESOLUTION_WEIGHTS);
   const isRefunded = resolution === 'approveAndRefund';
@@ -80,7 +80,7 @@ function confirmLateCharge(world, operation, intent) {
   return world.backend.actions.confirmLateCharge({ transactionId: intent.correlationId });
 }
 
-async function useOrRefundTickets(world, operation, { correlationId }) {
+async function scanOrRefundTickets(world, operation, { correlationId }) {
   const ticket = await world.backend.actions.getDocument({ path: `tickets/${correlationId}_1` });
   if (!ticket) return false;
   const { eventId, qrPayload, reference } = ticket;
@@ -154,7 +154,7 @@ export const OPERATIONS = {
   partnerRefund: [35, createIntentOperation(createPaidMatcher(), refundAtPartner)],
   supportRefund: [20, createIntentOperation(createPaidMatcher(), refundBySupport)],
   lateCharge: [7, createIntentOperation(isEndedSession, confirmLateCharge)],
-  ticketUpdate: [12, createIntentOperation(createPaidMatcher('buyTicket'), useOrRefundTickets)],
+  ticketUpdate: [12, createIntentOperation(createPaidMatcher('buyTicket'), scanOrRefundTickets)],
   orderUpdate: [12, createIntentOperation(createPaidMatcher('placeOrder'), shipOrCancelOrder)],
   reconciliation: [18, runReconciliation],
   dayChange: [6, changeDay],

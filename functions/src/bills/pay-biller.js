@@ -52,15 +52,12 @@ export const payBillerKind = {
     creditParty: getBillerParty(details.billerId, details.customerReference),
   }),
 
+  canFulfill: ({ details }, { metadata }) =>
+    !details.issuesMeterTokens || parseMeterTokens(metadata).meterTokens.length > 0,
+
   fulfill(context, dbTransaction, transaction, outcome) {
     saveBillerAccount(context, dbTransaction, transaction);
     return transaction.details.issuesMeterTokens ? parseMeterTokens(outcome.metadata) : {};
-  },
-
-  afterSettle({ logger }, { id, state, details }) {
-    if (state === 'succeeded' && details.meterTokens?.length === 0) {
-      logger.error(`biller ${details.billerId} completed transaction ${id} without a meter token`);
-    }
   },
 
   revoke(context, dbTransaction, { id, details }) {

@@ -1,5 +1,5 @@
 import { parseCheckoutOutcome, sessionStatusSchema } from '../gateways/checkout-outcome.js';
-import { applyOutcome, attemptStep, submitRefund } from '../payments/gateway-steps.js';
+import { applyOutcome, attemptRefund } from '../payments/gateway-steps.js';
 import { getCallbackTransaction } from '../payments/money-callback.js';
 import { getPendingRefundFields } from '../payments/reverse-payment.js';
 import { createPaymentNotification, readTransaction } from '../payments/settle-payment.js';
@@ -16,7 +16,7 @@ async function refundLateCharge(context, transactionId, partnerReference) {
     createPaymentNotification(context, dbTransaction, 'late_charge_refund', stored);
     return { ...stored, ...changes };
   });
-  if (transaction.refundState === 'pending') await attemptStep(context, submitRefund, transaction);
+  await attemptRefund(context, transaction);
 }
 
 /** Receives the session of the Transaction whose id is this X-CorrelationID. */

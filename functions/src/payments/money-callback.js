@@ -10,8 +10,7 @@ const textSchema = z.string().max(256);
 /** Returns the Transaction that a callback names, provided that it was sent to `gatewayName`. */
 export async function getCallbackTransaction({ db, paymentKinds }, gatewayName, transactionId) {
   const transaction = await getRecord(db, `transactions/${transactionId}`);
-  const request =
-    transaction && paymentKinds[transaction.operation].createGatewayRequest(transaction);
+  const request = paymentKinds[transaction?.operation]?.createGatewayRequest(transaction);
   if (request?.gateway !== gatewayName) {
     throw new RequestError('TRANSACTION_NOT_FOUND', `no ${gatewayName} payment ${transactionId}`);
   }

@@ -1,6 +1,10 @@
 import { RequestError } from '../domain/request-error.js';
 import { getWalletUserId } from '../ledger/accounts.js';
-import { getReversalEntries, isLineFunded } from '../ledger/payment-entries.js';
+import {
+  getReversalEntries,
+  getSettlementEntries,
+  isLineFunded,
+} from '../ledger/payment-entries.js';
 import { postEntries } from '../ledger/post-entries.js';
 import { createPaymentNotification, readTransaction } from './settle-payment.js';
 import { FIRST_CHECK_DELAY_MS, getRecipientTransactionId } from './transaction-record.js';
@@ -21,12 +25,25 @@ export function getPendingRefundFields({ clock }) {
   return { refundState: 'pending', nextCheckAt: clock.now() + FIRST_CHECK_DELAY_MS };
 }
 
+function getReversalFields({ clock }, cause) {
+  return { state: 'reversed', reversalCause: cause, reversedAt: clock.now() };
+}
+
+function storeReversal(context, dbTransaction, transaction, reversalFields) {
+  const isPartnerCause = PARTNER_CAUSES.includes(reversalFields.reversalCause);
+  const refundFields = isPartnerCause ? { nextCheckAt: null } : getPendingRefundFields(context);
+  const reversed = { ...transaction, ...reversalFields, ...refundFields };
+  dbTransaction.set(context.db.doc(`transactions/${transaction.id}`), reversed);
+  createPaymentNotification(context, dbTransaction, 'payment_reversed', reversed);
+  return reversed;
+}
+
 /**
  * Takes the `succeeded → reversed` transition inside `dbTransaction`, which must have no writes yet.
  * Only `cause` 'chargeback' may exceed the payee's wallet; it then freezes that wallet.
  */
 export async function applyReversal(context, dbTransaction, transaction, cause) {
-  const { db, clock, paymentKinds } = context;
+  const { db, paymentKinds } = context;
   if (transaction.state !== 'succeeded' || !transaction.payloadHash) {
     throw new RequestError('NOT_REVERSIBLE', `${transaction.id} is not a payer's succeeded record`);
   }
@@ -40,16 +57,12 @@ export async function applyReversal(context, dbTransaction, transaction, cause) 
   postEntries(context, dbTransaction, { transaction, phase: 'reverse', entries });
   if (payee.shortfallXof > 0) dbTransaction.update(payee.balanceReference, { isFrozen: true });
 
-  const changes = { state: 'reversed', reversalCause: cause, reversedAt: clock.now() };
+  const changes = getReversalFields(context, cause);
   if (transaction.recipientUserId) {
     const recipientId = getRecipientTransactionId(transaction.id);
     dbTransaction.update(db.doc(`transactions/${recipientId}`), changes);
   }
-  const refundFields = PARTNER_CAUSES.includes(cause) ? {} : getPendingRefundFields(context);
-  const reversed = { ...transaction, ...changes, ...refundFields };
-  dbTransaction.set(db.doc(`transactions/${transaction.id}`), reversed);
-  createPaymentNotification(context, dbTransaction, 'payment_reversed', reversed);
-  return reversed;
+  return storeReversal(context, dbTransaction, transaction, changes);
 }
 
 /** Reverses a succeeded Transaction in the ledger. One that is already reversed is returned as is. */
@@ -58,5 +71,28 @@ export function reversePayment(context, transactionId, cause) {
     const transaction = await readTransaction(context, dbTransaction, transactionId);
     if (transaction.state === 'reversed') return transaction;
     return applyReversal(context, dbTransaction, transaction, cause);
+  });
+}
+
+/**
+ * Settles and reverses a pending Transaction in one commit, for a payment that the partner completed
+ * and that must go back. Nothing is fulfilled, and the payee never holds the amount. A Transaction
+ * that is already settled is returned unchanged.
+ */
+export function reversePendingPayment(context, transactionId, { cause, partnerReference = null }) {
+  const { db, clock, paymentKinds } = context;
+  return db.runTransaction(async (dbTransaction) => {
+    const transaction = await readTransaction(context, dbTransaction, transactionId);
+    if (transaction.state !== 'pending') return transaction;
+    await paymentKinds[transaction.operation].release?.(context, dbTransaction, transaction, cause);
+
+    for (const [phase, entries] of [
+      ['settle', getSettlementEntries(transaction)],
+      ['reverse', getReversalEntries(transaction, 0)],
+    ]) {
+      postEntries(context, dbTransaction, { transaction, phase, entries });
+    }
+    const settled = { ...transaction, partnerReference, settledAt: clock.now() };
+    return storeReversal(context, dbTransaction, settled, getReversalFields(context, cause));
   });
 }

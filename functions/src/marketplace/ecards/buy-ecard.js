@@ -1,20 +1,15 @@
 import { z } from 'zod';
 
 import { RequestError } from '../../domain/request-error.js';
-import { createUnavailableError } from '../../gateways/http-client.js';
 import { getRecord } from '../../runtime/documents.js';
 import { amountSchema, documentIdSchema } from '../../runtime/schemas.js';
 import { createOfferingOrderRequest, OFFERING_QUOTE } from '../offering.js';
 
 const codeSchema = z.string().trim().min(1).max(200);
 
-/** Throws if `outcome` has no code. The Transaction then stays pending, and is queried again. */
+/** Returns the code of a completed order, or undefined if it has none. */
 function parseCode(outcome) {
-  const result = codeSchema.safeParse(outcome.characteristics?.code);
-  if (!result.success) {
-    throw createUnavailableError('operator', 'completed order has no "code" characteristic');
-  }
-  return result.data;
+  return codeSchema.safeParse(outcome.characteristics?.code).data;
 }
 
 export const buyEcardKind = {
@@ -44,9 +39,10 @@ export const buyEcardKind = {
 
   createGatewayRequest: createOfferingOrderRequest,
 
+  canFulfill: (transaction, outcome) => parseCode(outcome) !== undefined,
+
   // The code is first stored here, in the commit that makes the Transaction succeed.
   fulfill({ db, clock }, dbTransaction, transaction, outcome) {
-    if (outcome.isReversed) return {};
     const code = parseCode(outcome);
     const { offeringId, ...productFields } = transaction.details;
     dbTransaction.create(db.doc(`ecards/${transaction.id}`), {

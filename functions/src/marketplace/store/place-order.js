@@ -104,12 +104,9 @@ export const placeOrderKind = {
     setOrderState(context, dbTransaction, id, { state: 'paid' });
   },
 
-  async release(context, dbTransaction, { id, details }) {
+  async release(context, dbTransaction, { id, details }, cause = 'payment_failed') {
     await releaseStock(context, dbTransaction, details.items);
-    setOrderState(context, dbTransaction, id, {
-      state: 'cancelled',
-      cancelCause: 'payment_failed',
-    });
+    setOrderState(context, dbTransaction, id, { state: 'cancelled', cancelCause: cause });
   },
 
   /** A partner can reverse an order that has shipped. Its units have left, so they are not restocked. */
