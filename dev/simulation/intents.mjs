@@ -89,10 +89,10 @@ export const INTENT_CREATORS = {
     };
   },
 
-  async payMerchant({ backend }, { random, index }) {
+  async payMerchant({ backend }, { random }) {
     const amountXof = random.drawInteger(1, 15_000);
     if (random.drawBoolean(0.5)) return { data: { shortCode: '100201', amountXof }, amountXof };
-    const reference = `SALE-${index}`;
+    const reference = `SALE-${random.drawInteger(1e9, 9e9)}`;
     const sale = { amountXof, isDynamic: true, reference };
     const qrPayload = await backend.actions.createMerchantQr(sale);
     return { data: { qrPayload, amountXof }, amountXof, exclusiveKey: reference };
@@ -105,9 +105,12 @@ export const INTENT_CREATORS = {
     return { callable: 'payBill', data, amountXof, isMeter: account === PREPAID_METER };
   },
 
-  async payInvoice({ backend, invoices }, { random, index }) {
+  async payInvoice({ backend, invoices }, { random }) {
     if (invoices.length === 0 || random.drawBoolean(0.35)) {
-      const fields = { invoiceId: `SIM${index}`.toUpperCase(), isLagging: random.drawBoolean(0.5) };
+      const fields = {
+        invoiceId: `SIM${random.drawInteger(1e9, 9e9)}`,
+        isLagging: random.drawBoolean(0.5),
+      };
       invoices.push(await backend.actions.createInvoice({ ...fields, totalXof: 10_000 }));
     }
     const { invoiceId } = random.drawItem(invoices.slice(-2));

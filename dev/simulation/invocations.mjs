@@ -18,8 +18,13 @@ const MAX_DELIVERY_ATTEMPTS = 20;
 /** The `reason` of an invocation whose process died. The caller learns nothing from it. */
 export const NO_REPLY = 'NO_REPLY';
 
+// The emulator reports some transactions that lost a lock with this message instead of ABORTED.
+function isContention({ code, details }) {
+  return code === GrpcStatus.ABORTED || details === 'Transaction is invalid or closed.';
+}
+
 function isExpectedError(error) {
-  return !error || error instanceof RequestError || error.code === GrpcStatus.ABORTED;
+  return !error || error instanceof RequestError || isContention(error);
 }
 
 function drawStepCount({ random, hasFaults }, maxStepCount) {

@@ -32,7 +32,7 @@ async function runRandomOperation(world, operation) {
 /** Makes one payment of each kind without faults, so that later operations find their subjects. */
 async function runWarmUp(world) {
   for (const kind of Object.keys(INTENT_CREATORS)) {
-    await runOperation(world, `warmup${kind}`, (_, operation) =>
+    await runOperation(world, `warmup-${kind}`, (_, operation) =>
       makePayment(world, operation, kind, world.users[0]),
     );
   }
