@@ -18,7 +18,7 @@ const OUTCOMES_BY_STATUS = {
 export const sessionStatusSchema = z.object({
   id: z.string().min(1).max(128),
   status: z.enum(Object.keys(OUTCOMES_BY_STATUS)),
-  amount: z.int(),
+  amount: z.int().min(1),
   currency: z.literal('XOF'),
 });
 

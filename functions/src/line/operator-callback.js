@@ -5,7 +5,12 @@ import { applyOutcome } from '../payments/gateway-steps.js';
 import { getCallbackTransaction } from '../payments/money-callback.js';
 
 const textSchema = z.string().max(256);
-const characteristicsSchema = z.array(z.object({ name: textSchema, value: z.json() })).max(20);
+// Tama reads only text characteristics, and a recursive schema would accept unbounded nesting.
+const characteristicSchema = z.object({
+  name: textSchema,
+  value: textSchema.nullable().catch(null),
+});
+const characteristicsSchema = z.array(characteristicSchema).max(20);
 const orderItemSchema = z.object({
   product: z.object({ productCharacteristic: characteristicsSchema.optional() }).optional(),
 });

@@ -21,13 +21,26 @@ export const msisdnSchema = z
     return result.msisdn;
   });
 
+// JSON can carry an unpaired surrogate, which has no UTF-8 encoding and so fails in Firestore.
+function assertWellFormed(value, path = []) {
+  if (typeof value === 'string' && !value.isWellFormed()) {
+    const field = path.join('.');
+    throw new RequestError('INVALID_INPUT', `field "${field}" is not valid Unicode`, { field });
+  }
+  if (typeof value !== 'object' || value === null) return;
+  for (const [key, child] of Object.entries(value)) assertWellFormed(child, [...path, key]);
+}
+
 /**
  * Returns `data` parsed by `schema`, or throws a RequestError that names the first invalid field.
  * A schema message in upper snake case becomes the reason; any other gives INVALID_INPUT.
  */
 export function parseInput(schema, data) {
   const result = schema.safeParse(data);
-  if (result.success) return result.data;
+  if (result.success) {
+    assertWellFormed(result.data);
+    return result.data;
+  }
 
   const [issue] = result.error.issues;
   const field = issue.path.join('.');
