@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { callables, endpoints } from '../../functions/src/features.js';
 import { serveCallable } from '../../functions/src/runtime/callable.js';

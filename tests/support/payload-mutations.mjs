@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const OVERSIZED_LENGTH = 100_000;
 const DEEP_ARRAY = JSON.parse('['.repeat(1000) + ']'.repeat(1000));
