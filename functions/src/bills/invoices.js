@@ -6,15 +6,9 @@ import { z } from 'zod';
 import { parseInvoiceId } from '../domain/bill-reference.js';
 import { RequestError } from '../domain/request-error.js';
 import { consumeLookupLimit } from '../runtime/rate-limit.js';
+import { createParserSchema } from '../runtime/schemas.js';
 
-export const invoiceIdSchema = z
-  .string()
-  .max(64)
-  .transform((text, refinementContext) => {
-    const result = parseInvoiceId(text);
-    if (!result.ok) refinementContext.addIssue({ code: 'custom', message: result.reason });
-    return result.invoiceId;
-  });
+export const invoiceIdSchema = createParserSchema(parseInvoiceId, 'invoiceId');
 
 export function getInvoicePaymentsReference({ db }, invoiceId) {
   return db.doc(`invoicePayments/${invoiceId}`);

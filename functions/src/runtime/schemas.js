@@ -11,15 +11,20 @@ export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,99}$/);
 export const languageSchema = z.enum(['fr', 'en']);
 export const pinSchema = z.string().regex(/^\d{4}$/);
 
+/** Returns a schema that outputs `field` of `parseText(text)`, a domain parser, or its `reason`. */
+export function createParserSchema(parseText, field) {
+  return z
+    .string()
+    .max(64)
+    .transform((text, refinementContext) => {
+      const result = parseText(text);
+      if (!result.ok) refinementContext.addIssue({ code: 'custom', message: result.reason });
+      return result[field];
+    });
+}
+
 /** Accepts a mobile number in any format that `parseMobileNumber` reads, and outputs E.164. */
-export const msisdnSchema = z
-  .string()
-  .max(64)
-  .transform((text, refinementContext) => {
-    const result = parseMobileNumber(text);
-    if (!result.ok) refinementContext.addIssue({ code: 'custom', message: result.reason });
-    return result.msisdn;
-  });
+export const msisdnSchema = createParserSchema(parseMobileNumber, 'msisdn');
 
 // JSON can carry an unpaired surrogate, which has no UTF-8 encoding and so fails in Firestore.
 function assertWellFormed(value, path = []) {
