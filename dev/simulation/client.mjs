@@ -13,7 +13,7 @@ const PAGE_ACTION_WEIGHTS = { approve: 70, decline: 8, cancel: 5, close: 7, aban
 const AUTHORIZATION_MODE_WEIGHTS = { approve: 75, decline: 10, defer: 15 };
 const COMPETITOR_COUNT = 3;
 
-function registerIntent(world, operation, fields) {
+function registerIntent(simulation, operation, fields) {
   const requestId = randomUUID();
   const isDeposit = fields.kind === 'cashDeposit';
   const intent = {
@@ -27,32 +27,32 @@ function registerIntent(world, operation, fields) {
     reportedStates: new Set(),
     hasUnknownOutcome: false,
   };
-  world.intents.push(intent);
+  simulation.intents.push(intent);
   return intent;
 }
 
-async function sendDeposit(world, { user, amountXof, requestId }) {
+async function sendDeposit(simulation, { user, amountXof, requestId }) {
   const deposit = { msisdn: user.msisdn, amountXof, transactionReference: requestId };
-  const { status, body } = await world.backend.actions.sendCashDeposit(deposit);
+  const { status, body } = await simulation.backend.actions.sendCashDeposit(deposit);
   if (status === 200)
     return { result: { transaction: { id: body.transactionId, state: body.state } } };
   return { reason: body?.reason ?? NO_REPLY };
 }
 
-function sendPaymentRequest(world, operation, intent) {
+function sendPaymentRequest(simulation, operation, intent) {
   const { kind, callable = kind, user, requestId, amountXof, feeXof } = intent;
   const { pin, deviceCredential } = user;
   const credential = operation.random.drawBoolean(0.1) ? { pin } : { deviceCredential };
   const data = { ...intent.data, ...credential, requestId, expectedTotalXof: amountXof + feeXof };
-  return invokeCallable(world, operation, { name: callable, user, data });
+  return invokeCallable(simulation, operation, { name: callable, user, data });
 }
 
 /** Sends `intent` once and records the reply. Resolves to whether the reply was definite. */
-export async function sendIntent(world, operation, intent) {
+export async function sendIntent(simulation, operation, intent) {
   const wasAccepted = intent.reportedStates.size > 0;
   const { result, reason } = await (intent.kind === 'cashDeposit'
-    ? sendDeposit(world, intent)
-    : sendPaymentRequest(world, operation, intent));
+    ? sendDeposit(simulation, intent)
+    : sendPaymentRequest(simulation, operation, intent));
 
   if (INDEFINITE_REASONS.includes(reason)) {
     intent.hasUnknownOutcome = true;
@@ -62,48 +62,52 @@ export async function sendIntent(world, operation, intent) {
     intent.transactionId = result.transaction.id;
     intent.reportedStates.add(result.transaction.state);
   } else {
-    world.count('refusals', reason);
+    simulation.count('refusals', reason);
   }
   if (reason && (wasAccepted || reason === 'PRICE_CHANGED' || reason === 'INVALID_INPUT')) {
-    world.addViolation('WRONG_REFUSAL', operation, `${intent.kind} was refused with ${reason}`);
+    simulation.addViolation(
+      'WRONG_REFUSAL',
+      operation,
+      `${intent.kind} was refused with ${reason}`,
+    );
   }
   return true;
 }
 
 /** Polls the status of `intent`, as the app does while it shows "processing". */
-export async function pollIntent(world, operation, intent) {
+export async function pollIntent(simulation, operation, intent) {
   const data = { requestId: intent.requestId };
   const call = { name: 'getPaymentStatus', user: intent.user, data };
-  const { result } = await invokeCallable(world, operation, call);
+  const { result } = await invokeCallable(simulation, operation, call);
   if (result?.transaction) intent.reportedStates.add(result.transaction.state);
 }
 
 /** Acts on the hosted page of `intent`, if it has an open one. */
-export async function actOnCheckoutPage(world, operation, intent) {
-  const session = world.findPartnerPayment(intent);
+export async function actOnCheckoutPage(simulation, operation, intent) {
+  const session = simulation.findPartnerPayment(intent);
   if (session?.gateway !== 'checkout' || getSessionStatus(session) !== 'open') return;
   const { random, hasFaults } = operation;
   const decision = hasFaults ? random.drawKey(PAGE_ACTION_WEIGHTS) : 'approve';
   const data = { transactionId: intent.correlationId };
   if (decision === 'close') {
-    await invokeCallable(world, operation, { name: 'closeCheckout', user: intent.user, data });
+    await invokeCallable(simulation, operation, { name: 'closeCheckout', user: intent.user, data });
   } else if (decision !== 'abandon') {
     if (decision === 'approve') {
-      drawGatewayMode(world, random, 'checkout', AUTHORIZATION_MODE_WEIGHTS);
+      drawGatewayMode(simulation, random, 'checkout', AUTHORIZATION_MODE_WEIGHTS);
     }
-    await world.backend.actions.submitCheckoutPage({ ...data, decision });
+    await simulation.backend.actions.submitCheckoutPage({ ...data, decision });
   }
 }
 
-async function completeIntent(world, operation, intent) {
+async function completeIntent(simulation, operation, intent) {
   const { random } = operation;
   // Some payers give up after a request that had no reply.
-  while (!(await sendIntent(world, operation, intent)) && random.drawBoolean(0.8)) {
-    world.count('faults', 'client retry');
+  while (!(await sendIntent(simulation, operation, intent)) && random.drawBoolean(0.8)) {
+    simulation.count('faults', 'client retry');
   }
-  await actOnCheckoutPage(world, operation, intent);
+  await actOnCheckoutPage(simulation, operation, intent);
   if (intent.reportedStates.has('pending') && random.drawBoolean(0.4)) {
-    await pollIntent(world, operation, intent);
+    await pollIntent(simulation, operation, intent);
   }
 }
 
@@ -111,17 +115,18 @@ async function completeIntent(world, operation, intent) {
  * Makes a payment of `kind`. It may be sent twice at once with one request id, or several times at
  * once with distinct ones, which then compete for the same funds, cap, seats, loan or invoice.
  */
-export async function makePayment(world, operation, kind, user) {
-  const createdFields = await INTENT_CREATORS[kind](world, operation, user);
+export async function makePayment(simulation, operation, kind, user) {
+  const createdFields = await INTENT_CREATORS[kind](simulation, operation, user);
   if (!createdFields) return;
-  const createIntent = () => registerIntent(world, operation, { kind, user, ...createdFields });
+  const createIntent = () =>
+    registerIntent(simulation, operation, { kind, user, ...createdFields });
   const intents = [createIntent()];
 
   const submission = operation.hasFaults ? operation.random.drawKey(SUBMISSION_WEIGHTS) : 'single';
-  if (submission !== 'single') world.count('faults', `concurrent ${submission} requests`);
+  if (submission !== 'single') simulation.count('faults', `concurrent ${submission} requests`);
   if (submission === 'duplicate') intents.push(intents[0]);
   while (submission === 'competing' && intents.length < COMPETITOR_COUNT) {
     intents.push(createIntent());
   }
-  await Promise.all(intents.map((intent) => completeIntent(world, operation, intent)));
+  await Promise.all(intents.map((intent) => completeIntent(simulation, operation, intent)));
 }

@@ -1,6 +1,7 @@
 // An intent is a payment as its payer understands it. Its prices come from the published tariff and
-// never from the server's code. Each creator takes `(world, operation, user)` and returns:
+// never from the server's code. Each creator takes `(simulation, operation, user)` and returns:
 // - `data`: the callable's own fields; `callable` if its name is not the payment kind's;
+// - `user`, if the payer is not the given one;
 // - `source`, `amountXof`, `feeXof`: what leaves the funding source;
 // - `payee`: the user whose wallet receives the amount; `airtimePayee`: whose line does;
 // - `recipient`: the other user who gets a record of it;
@@ -9,7 +10,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { invokeCallable } from './invocations.mjs';
-import { drawRecentItem } from './world.mjs';
+import { drawRecentItem } from './create-simulation.mjs';
 
 const PASS_PRICES_XOF = { 'internet-day': 200, 'internet-3-days': 500, 'mix-day': 300 };
 const WATER_ACCOUNT = { billerId: 'eaux-lagunes', reference: '310045872' };
@@ -34,48 +35,57 @@ function createSendFields(payee, amountXof) {
   return { amountXof, feeXof: computePercentage(amountXof, 1), payee, recipient: payee };
 }
 
+function createSend(payee, amountXof) {
+  const data = { recipientMsisdn: payee.msisdn, amountXof };
+  return { data, ...createSendFields(payee, amountXof) };
+}
+
+/** Returns a send between two of the four first rich users, who therefore reach the daily cap. */
+function createLargeSend(simulation, random) {
+  const users = simulation.users.filter(({ opening }) => opening.walletXof > 2_000_000).slice(0, 4);
+  const user = random.drawItem(users);
+  const payee = drawOtherUser({ users }, random, user);
+  return { user, ...createSend(payee, random.drawInteger(500_000, 900_000)) };
+}
+
 /** Makes a call that a payment needs first. Resolves to its money request, unless it is refused. */
-async function createMoneyRequest(world, operation, call) {
-  const { result } = await invokeCallable(world, { ...operation, hasFaults: false }, call);
+async function createMoneyRequest(simulation, operation, call) {
+  const { result } = await invokeCallable(simulation, { ...operation, hasFaults: false }, call);
   return result?.moneyRequest;
 }
 
-function hasPaidIntent(world, exclusiveKey) {
-  return world.intents.some(
-    (intent) => intent.exclusiveKey === exclusiveKey && world.isPaidAtPartner(intent),
+function hasPaidIntent(simulation, exclusiveKey) {
+  return simulation.intents.some(
+    (intent) => intent.exclusiveKey === exclusiveKey && simulation.isPaidAtPartner(intent),
   );
 }
 
 export const INTENT_CREATORS = {
-  transfer(world, { random }, user) {
-    const payee = drawOtherUser(world, random, user);
-    // Three of the large sends exceed the daily cap.
-    const isLarge = random.drawBoolean(0.3);
-    const amountXof = isLarge ? random.drawInteger(5e5, 9e5) : random.drawInteger(100, 20_000);
-    const data = { recipientMsisdn: payee.msisdn, amountXof };
-    return { data, ...createSendFields(payee, amountXof) };
+  transfer(simulation, { random }, user) {
+    if (random.drawBoolean(0.3)) return createLargeSend(simulation, random);
+    return createSend(drawOtherUser(simulation, random, user), random.drawInteger(100, 20_000));
   },
 
-  async payMoneyRequest(world, operation, user) {
-    const payee = drawOtherUser(world, operation.random, user);
+  async payMoneyRequest(simulation, operation, user) {
+    const payee = drawOtherUser(simulation, operation.random, user);
     const amountXof = operation.random.drawInteger(100, 20_000);
     const data = { requestId: randomUUID(), payerMsisdn: user.msisdn, amountXof };
     const call = { name: 'requestMoney', user: payee, data };
-    const moneyRequestId = (await createMoneyRequest(world, operation, call))?.id;
+    const moneyRequestId = (await createMoneyRequest(simulation, operation, call))?.id;
     if (!moneyRequestId) return null;
     const fields = createSendFields(payee, amountXof);
     return { data: { moneyRequestId }, ...fields, exclusiveKey: moneyRequestId };
   },
 
-  async returnPayment(world, operation) {
-    const sends = world.intents.filter(
-      (intent) => intent.kind === 'transfer' && world.isPaidAtPartner(intent),
+  async returnPayment(simulation, operation) {
+    const sends = simulation.intents.filter(
+      (intent) => intent.kind === 'transfer' && simulation.isPaidAtPartner(intent),
     );
     const send = operation.random.drawItem(sends.slice(-4));
     if (!send) return null;
     const data = { transactionId: send.correlationId };
     const call = { name: 'requestReturn', user: send.user, data };
-    const moneyRequestId = (await createMoneyRequest(world, operation, call))?.id;
+    const moneyRequestId = (await createMoneyRequest(simulation, operation, call))?.id;
     if (!moneyRequestId) return null;
     const { amountXof, payee: user } = send;
     // The reversal of the send moves the money, so the return itself has no source.
@@ -98,7 +108,7 @@ export const INTENT_CREATORS = {
     return { data: { qrPayload, amountXof }, amountXof, exclusiveKey: reference };
   },
 
-  payBiller(world, { random }) {
+  payBiller(simulation, { random }) {
     const amountXof = random.drawInteger(1000, 15_000);
     const account = random.drawItem([WATER_ACCOUNT, PREPAID_METER]);
     const data = { billType: 'biller', ...account, amountXof };
@@ -119,17 +129,17 @@ export const INTENT_CREATORS = {
     return { callable: 'payBill', data: { billType: 'invoice', invoiceId, amountXof }, amountXof };
   },
 
-  applyLoan(world, { random }, user) {
+  applyLoan(simulation, { random }, user) {
     const amountXof = random.drawInteger(5000, 10_000);
     const data = { principalXof: amountXof, acceptedTermsVersion: 1 };
     return { data, source: 'lender', amountXof, payee: user };
   },
 
-  repayLoan(world, { random }) {
-    const loans = world.intents.filter(
-      (intent) => intent.kind === 'applyLoan' && world.isPaidAtPartner(intent),
+  repayLoan(simulation, { random }) {
+    const loans = simulation.intents.filter(
+      (intent) => intent.kind === 'applyLoan' && simulation.isPaidAtPartner(intent),
     );
-    const isUnpaid = ({ correlationId }) => !hasPaidIntent(world, correlationId);
+    const isUnpaid = ({ correlationId }) => !hasPaidIntent(simulation, correlationId);
     const loan = drawRecentItem(random, loans.slice(-60), isUnpaid);
     if (!loan) return null;
     const { user, correlationId: loanId } = loan;
@@ -137,16 +147,16 @@ export const INTENT_CREATORS = {
     return { data: { loanId }, user, amountXof, exclusiveKey: loanId };
   },
 
-  buyPass(world, { random }, user) {
+  buyPass(simulation, { random }, user) {
     const [passId, amountXof] = random.drawItem(Object.entries(PASS_PRICES_XOF));
     const source = random.drawItem(['wallet', 'airtime']);
-    const recipient = random.drawBoolean(0.3) ? drawOtherUser(world, random, user) : undefined;
+    const recipient = random.drawBoolean(0.3) ? drawOtherUser(simulation, random, user) : undefined;
     const data = { passId, fundingSource: source, recipientMsisdn: recipient?.msisdn };
     return { data, source, amountXof, recipient };
   },
 
-  topUpLine(world, { random }, user) {
-    const recipient = random.drawBoolean(0.5) ? drawOtherUser(world, random, user) : undefined;
+  topUpLine(simulation, { random }, user) {
+    const recipient = random.drawBoolean(0.5) ? drawOtherUser(simulation, random, user) : undefined;
     const recipientMsisdn = recipient?.msisdn;
     if (random.drawBoolean(0.3)) {
       return { data: { recipientMsisdn, volumeId: 'data-100' }, amountXof: 150, recipient };
@@ -156,8 +166,8 @@ export const INTENT_CREATORS = {
     return { data: { recipientMsisdn, amountXof }, amountXof, recipient, airtimePayee };
   },
 
-  transferLineBalance(world, { random }, user) {
-    const recipient = drawOtherUser(world, random, user);
+  transferLineBalance(simulation, { random }, user) {
+    const recipient = drawOtherUser(simulation, random, user);
     const recipientMsisdn = recipient.msisdn;
     const quantity = random.drawInteger(100, 2000);
     if (random.drawBoolean(0.4)) {
@@ -168,13 +178,13 @@ export const INTENT_CREATORS = {
     return { data, source: 'airtime', amountXof: quantity, recipient, airtimePayee: recipient };
   },
 
-  bankTopup(world, { random }, user) {
+  bankTopup(simulation, { random }, user) {
     const amountXof = random.drawInteger(1000, 400_000);
     const data = { bankId: 'banque-des-lagunes', amountXof };
     return { data, source: 'bank', amountXof, payee: user };
   },
 
-  cashDeposit(world, { random }, user) {
+  cashDeposit(simulation, { random }, user) {
     return { source: 'cash', amountXof: random.drawInteger(500, 100_000), payee: user };
   },
 
@@ -201,7 +211,7 @@ export const INTENT_CREATORS = {
     return { data: { items, address: ADDRESS, fundingSource: source }, source, amountXof };
   },
 
-  buyEcard(world, { random }) {
+  buyEcard(simulation, { random }) {
     const amountXof = random.drawItem([500, 2000, 5000]);
     return { data: { productId: 'savane-legends', denominationXof: amountXof }, amountXof };
   },

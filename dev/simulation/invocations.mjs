@@ -13,6 +13,7 @@ import { createCrashingContext } from './crashing-context.mjs';
 
 const CRASH_PROBABILITY = 0.3;
 const MAX_STEP_COUNT = 7;
+const MAX_ENDPOINT_STEP_COUNT = 3;
 const MAX_DELIVERY_ATTEMPTS = 20;
 
 /** The `reason` of an invocation whose process died. The caller learns nothing from it. */
@@ -36,15 +37,15 @@ function drawStepCount({ random, hasFaults }, maxStepCount) {
  * Runs `handle(context)` in a process that may crash. Resolves to `{ result }` or `{ reason }`.
  * An error that is neither a refusal nor contention is a violation.
  */
-export async function invokeServer(world, operation, handle, maxStepCount = MAX_STEP_COUNT) {
+export async function invokeServer(simulation, operation, handle, maxStepCount = MAX_STEP_COUNT) {
   const stepCount = drawStepCount(operation, maxStepCount);
-  const context = createCrashingContext(world.backend.context, stepCount);
+  const context = createCrashingContext(simulation.backend.context, stepCount);
   context.logger = {
     info() {},
     warn() {},
     error(message, error) {
       if (context.getCrashPoint() || isExpectedError(error)) return;
-      world.addViolation('UNEXPECTED_ERROR', operation, `${message}: ${error.stack}`);
+      simulation.addViolation('UNEXPECTED_ERROR', operation, `${message}: ${error.stack}`);
     },
   };
 
@@ -53,14 +54,14 @@ export async function invokeServer(world, operation, handle, maxStepCount = MAX_
     (error) => ({ reason: toRequestError(context, error).reason }),
   );
   if (!context.getCrashPoint()) return reply;
-  world.count('faults', 'crash');
-  world.count('crashPoints', context.getCrashPoint());
+  simulation.count('faults', 'crash');
+  simulation.count('crashPoints', context.getCrashPoint());
   return { reason: NO_REPLY };
 }
 
-export function invokeCallable(world, operation, { name, user, data }) {
+export function invokeCallable(simulation, operation, { name, user, data }) {
   const auth = { uid: user.id, token: { pinVerified: true } };
-  return invokeServer(world, operation, (context) =>
+  return invokeServer(simulation, operation, (context) =>
     runCallable(context, callables[name], { auth, data, sourceAddress: 'simulation' }),
   );
 }
@@ -91,14 +92,19 @@ async function serveSignedRequest(context, name, { correlationId, body }) {
 }
 
 /** Sends a partner's request again until its reply is definite. Resolves to `{ status, body }`. */
-export async function invokeEndpoint(world, operation, name, { correlationId, body }) {
+export async function invokeEndpoint(simulation, operation, name, { correlationId, body }) {
   const request = { correlationId: correlationId ?? randomUUID(), body };
   for (let attempt = 0; attempt < MAX_DELIVERY_ATTEMPTS; attempt += 1) {
-    const serve = (context) => serveSignedRequest(context, name, request);
-    const { result } = await invokeServer(world, operation, serve, 3);
+    const serveRequest = (context) => serveSignedRequest(context, name, request);
+    const { result } = await invokeServer(
+      simulation,
+      operation,
+      serveRequest,
+      MAX_ENDPOINT_STEP_COUNT,
+    );
     if (result?.status < 500) return result;
   }
   // A partner gives up in the end. The checks then show whether Tama recovered by itself.
-  world.count('faults', 'abandoned callback');
+  simulation.count('faults', 'abandoned callback');
   return { status: 503, body: null };
 }

@@ -1,4 +1,4 @@
-// The steps of a run. Each takes `(world, operation)`, and returns false if it found no subject.
+// The steps of a run. Each takes `(simulation, operation)`, and returns false if it found no subject.
 import { DAY_MS, MINUTE_MS } from '../../functions/src/domain/time.js';
 import { jobs } from '../../functions/src/features.js';
 import { refundTransaction } from '../../functions/src/support/refund-transaction.js';
@@ -6,7 +6,7 @@ import { makePayment, pollIntent, sendIntent, actOnCheckoutPage } from './client
 import { INTENT_CREATORS } from './intents.mjs';
 import { invokeCallable, invokeEndpoint, invokeServer } from './invocations.mjs';
 import { deliverCallback } from './partner-faults.mjs';
-import { drawRecentItem } from './world.mjs';
+import { drawRecentItem } from './create-simulation.mjs';
 
 const KIND_WEIGHTS = {
   ...Object.fromEntries(Object.keys(INTENT_CREATORS).map((kind) => [kind, 1])),
@@ -15,13 +15,13 @@ const KIND_WEIGHTS = {
 const RESOLUTION_WEIGHTS = { approve: 65, decline: 25, approveAndRefund: 10 };
 const MAX_JOB_STEP_COUNT = 60;
 
-/** Returns an operation that runs `run(world, operation, intent)` on a recent matching intent. */
+/** Returns an operation that runs `run(simulation, operation, intent)` on a recent matching intent. */
 function createIntentOperation(matches, run) {
-  return (world, operation) => {
-    const intent = drawRecentItem(operation.random, world.intents, (candidate) =>
-      matches(candidate, world.findPartnerPayment(candidate)),
+  return (simulation, operation) => {
+    const intent = drawRecentItem(operation.random, simulation.intents, (candidate) =>
+      matches(candidate, simulation.findPartnerPayment(candidate)),
     );
-    return intent ? run(world, operation, intent) : false;
+    return intent ? run(simulation, operation, intent) : false;
   };
 }
 
@@ -29,112 +29,119 @@ function createPaidMatcher(kind) {
   return (intent, payment) => payment?.state === 'succeeded' && (!kind || intent.kind === kind);
 }
 
-function makeRandomPayment(world, operation) {
+function makeRandomPayment(simulation, operation) {
   const { random } = operation;
-  return makePayment(world, operation, random.drawKey(KIND_WEIGHTS), random.drawItem(world.users));
+  return makePayment(
+    simulation,
+    operation,
+    random.drawKey(KIND_WEIGHTS),
+    random.drawItem(simulation.users),
+  );
 }
 
-async function resolveAtPartner(world, operation, intent) {
-  const { book } = world.backend.simulator;
+async function resolveAtPartner(simulation, operation, intent) {
+  const { book } = simulation.backend.simulator;
   const { correlationId } = intent;
-  const payment = world.findPartnerPayment(intent);
+  const payment = simulation.findPartnerPayment(intent);
   if (payment.gateway === 'checkout' && !payment.isAuthorized) {
-    return actOnCheckoutPage(world, operation, intent);
+    return actOnCheckoutPage(simulation, operation, intent);
   }
   const resolution = operation.random.drawKey(RESOLUTION_WEIGHTS);
   const isRefunded = resolution === 'approveAndRefund';
   const sendsCallback = !isRefunded && operation.random.drawBoolean(0.75);
-  if (!sendsCallback) world.count('faults', 'lost callback');
+  if (!sendsCallback) simulation.count('faults', 'lost callback');
   const isApproved = resolution !== 'decline';
   const completion = book.resolvePayment({ correlationId, isApproved, sendsCallback });
   // In the same tick, so that only a query reveals the refund and Tama never sees the success.
   if (isRefunded && payment.state === 'succeeded') {
     book.reversePayment(correlationId);
-    world.count('faults', 'refund before settlement');
+    simulation.count('faults', 'refund before settlement');
   }
   return completion;
 }
 
-async function refundAtPartner(world, { random }, intent) {
-  const payment = world.findPartnerPayment(intent);
+async function refundAtPartner(simulation, { random }, intent) {
+  const payment = simulation.findPartnerPayment(intent);
   const isChargeback =
     intent.source === 'bank' || (intent.source === 'card' && random.drawBoolean(0.5));
   if (payment.gateway === 'checkout') {
     payment.reversalStatus = isChargeback ? 'charged_back' : 'refunded';
   }
-  const { status } = await world.backend.simulator.book.refundPayment(intent);
+  const { status } = await simulation.backend.simulator.book.refundPayment(intent);
   const faultName = isChargeback ? 'chargeback' : 'partner refund';
-  world.count('faults', status < 300 ? faultName : `${faultName}, refused by Tama`);
+  simulation.count('faults', status < 300 ? faultName : `${faultName}, refused by Tama`);
 }
 
-async function refundBySupport(world, operation, intent) {
+async function refundBySupport(simulation, operation, intent) {
   const idOrReference = intent.transactionId ?? intent.correlationId;
-  const refund = (context) => refundTransaction(context, { idOrReference });
-  const { result } = await invokeServer(world, operation, refund);
-  if (result) world.count('faults', 'support refund');
+  const runRefund = (context) => refundTransaction(context, { idOrReference });
+  const { result } = await invokeServer(simulation, operation, runRefund);
+  if (result) simulation.count('faults', 'support refund');
 }
 
-function confirmLateCharge(world, operation, intent) {
+function confirmLateCharge(simulation, operation, intent) {
   intent.hasLateCharge = true;
-  world.count('faults', 'charge after the session ended');
-  return world.backend.actions.confirmLateCharge({ transactionId: intent.correlationId });
+  simulation.count('faults', 'charge after the session ended');
+  return simulation.backend.actions.confirmLateCharge({ transactionId: intent.correlationId });
 }
 
-async function scanOrRefundTickets(world, operation, { correlationId }) {
-  const ticket = await world.backend.actions.getDocument({ path: `tickets/${correlationId}_1` });
+async function scanOrRefundTickets(simulation, operation, { correlationId }) {
+  const ticket = await simulation.backend.actions.getDocument({
+    path: `tickets/${correlationId}_1`,
+  });
   if (!ticket) return false;
   const { eventId, qrPayload, reference } = ticket;
   const name = operation.random.drawItem(['validateTicket', 'refundTickets']);
   const body = { eventId, qrPayload, reference };
-  const { status } = await invokeEndpoint(world, operation, name, { body });
-  if (name === 'refundTickets' && status < 300) world.count('faults', 'organizer refund');
+  const { status } = await invokeEndpoint(simulation, operation, name, { body });
+  if (name === 'refundTickets' && status < 300) simulation.count('faults', 'organizer refund');
   return true;
 }
 
-async function shipOrCancelOrder(world, operation, { user, correlationId: orderId }) {
+async function shipOrCancelOrder(simulation, operation, { user, correlationId: orderId }) {
   if (operation.random.drawBoolean(0.5)) {
     const body = { orderId, state: operation.random.drawItem(['shipped', 'delivered']) };
-    await invokeEndpoint(world, operation, 'advanceOrder', { body });
+    await invokeEndpoint(simulation, operation, 'advanceOrder', { body });
     return;
   }
   const call = { name: 'cancelOrder', user, data: { orderId } };
-  const { result } = await invokeCallable(world, operation, call);
-  if (result) world.count('faults', 'order cancellation');
+  const { result } = await invokeCallable(simulation, operation, call);
+  if (result) simulation.count('faults', 'order cancellation');
 }
 
-function retryIntent(world, operation, intent) {
-  world.count('faults', 'client retry');
-  return sendIntent(world, operation, intent).then(() => true);
+function retryIntent(simulation, operation, intent) {
+  simulation.count('faults', 'client retry');
+  return sendIntent(simulation, operation, intent).then(() => true);
 }
 
 /** Delivers one of the delayed callbacks, in no particular order. */
-export function deliverDelayedCallback(world, operation) {
-  const { delayedCallbacks } = world;
+export function deliverDelayedCallback(simulation, operation) {
+  const { delayedCallbacks } = simulation;
   if (delayedCallbacks.length === 0) return false;
   const index = operation.random.drawInteger(0, delayedCallbacks.length - 1);
-  return deliverCallback(world, operation, delayedCallbacks.splice(index, 1)[0]);
+  return deliverCallback(simulation, operation, delayedCallbacks.splice(index, 1)[0]);
 }
 
-function repeatCallback(world, operation) {
-  const callback = drawRecentItem(operation.random, world.acceptedCallbacks);
+function repeatCallback(simulation, operation) {
+  const callback = drawRecentItem(operation.random, simulation.acceptedCallbacks);
   if (!callback) return false;
-  world.count('faults', 'repeated callback');
-  return invokeEndpoint(world, operation, callback.name, callback.request);
+  simulation.count('faults', 'repeated callback');
+  return invokeEndpoint(simulation, operation, callback.name, callback.request);
 }
 
-export function runReconciliation(world, operation) {
-  world.backend.context.clock.advance(MINUTE_MS);
-  return invokeServer(world, operation, jobs.reconcilePayments.run, MAX_JOB_STEP_COUNT);
+export function runReconciliation(simulation, operation) {
+  simulation.backend.context.clock.advance(MINUTE_MS);
+  return invokeServer(simulation, operation, jobs.reconcilePayments.run, MAX_JOB_STEP_COUNT);
 }
 
-async function changeDay(world, operation) {
-  const { clock } = world.backend.context;
+async function changeDay(simulation, operation) {
+  const { clock } = simulation.backend.context;
   // It stops shortly before midnight, so that the next operations straddle the change.
   const stopAt = (Math.floor((clock.now() + MINUTE_MS) / DAY_MS) + 1) * DAY_MS - MINUTE_MS / 2;
   clock.advance(stopAt - clock.now());
-  world.count('faults', 'day change');
+  simulation.count('faults', 'day change');
   for (const job of Object.values(jobs)) {
-    await invokeServer(world, operation, job.run, MAX_JOB_STEP_COUNT);
+    await invokeServer(simulation, operation, job.run, MAX_JOB_STEP_COUNT);
   }
 }
 

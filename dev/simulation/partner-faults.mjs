@@ -38,23 +38,23 @@ function getModeWeights({ book }, request) {
 }
 
 /** Sets the mode of `gateway` to a random key of `weights`, and counts it if it is a fault. */
-export function drawGatewayMode(world, random, gateway, weights) {
-  const mode = world.hasFaults ? random.drawKey(weights) : 'approve';
-  world.backend.simulator.modes[gateway] = mode;
-  if (mode !== 'approve') world.count('faults', FAULT_NAMES[mode]);
+export function drawGatewayMode(simulation, random, gateway, weights) {
+  const mode = simulation.hasFaults ? random.drawKey(weights) : 'approve';
+  simulation.backend.simulator.modes[gateway] = mode;
+  if (mode !== 'approve') simulation.count('faults', FAULT_NAMES[mode]);
 }
 
-function injectMissingCodes(world, random) {
-  const { book } = world.backend.simulator;
+function injectMissingCodes(simulation, random) {
+  const { book } = simulation.backend.simulator;
   const { receivePayment } = book;
   book.receivePayment = (payment, ...args) => {
     const { deliver } = payment;
     payment.deliver = () => {
       const declineReason = deliver();
       const hasCode = payment.metadata || payment.characteristics?.code;
-      if (hasCode && world.hasFaults && random.drawBoolean(MISSING_CODE_PROBABILITY)) {
+      if (hasCode && simulation.hasFaults && random.drawBoolean(MISSING_CODE_PROBABILITY)) {
         Object.assign(payment, { metadata: undefined, characteristics: {} });
-        world.count('faults', 'success without a code or token');
+        simulation.count('faults', 'success without a code or token');
       }
       return declineReason;
     };
@@ -63,14 +63,14 @@ function injectMissingCodes(world, random) {
 }
 
 /** Delivers a partner's request. One that Tama accepts is kept, so that it can be repeated. */
-export async function deliverCallback(world, operation, callback) {
-  const reply = await invokeEndpoint(world, operation, callback.name, callback.request);
-  if (reply.status < 300) world.acceptedCallbacks.push(callback);
+export async function deliverCallback(simulation, operation, callback) {
+  const reply = await invokeEndpoint(simulation, operation, callback.name, callback.request);
+  if (reply.status < 300) simulation.acceptedCallbacks.push(callback);
   return reply;
 }
 
-function injectCallbackDelays(world) {
-  const { simulator } = world.backend;
+function injectCallbackDelays(simulation) {
+  const { simulator } = simulation.backend;
   simulator.callEndpoint = async (name, request) => {
     const operation = operationStorage.getStore();
     const callback = { name, request: structuredClone(request) };
@@ -78,19 +78,19 @@ function injectCallbackDelays(world) {
     const payment = simulator.book.payments.get(request.correlationId);
     const canDelay = operation.hasFaults && payment && payment.state !== 'reversed';
     if (!canDelay || !operation.random.drawBoolean(CALLBACK_DELAY_PROBABILITY)) {
-      return deliverCallback(world, operation, callback);
+      return deliverCallback(simulation, operation, callback);
     }
-    world.count('faults', 'delayed and reordered callback');
-    world.delayedCallbacks.push(callback);
+    simulation.count('faults', 'delayed and reordered callback');
+    simulation.delayedCallbacks.push(callback);
     return { status: 204, body: null };
   };
 }
 
 /** Makes the partner simulator draw a fault for each request, delivery and callback. */
-export function injectPartnerFaults(world, random) {
-  const { simulator } = world.backend;
+export function injectPartnerFaults(simulation, random) {
+  const { simulator } = simulation.backend;
   simulator.onGatewayRequest = (request) =>
-    drawGatewayMode(world, random, request.params.gateway, getModeWeights(simulator, request));
-  injectMissingCodes(world, random);
-  injectCallbackDelays(world);
+    drawGatewayMode(simulation, random, request.params.gateway, getModeWeights(simulator, request));
+  injectMissingCodes(simulation, random);
+  injectCallbackDelays(simulation);
 }

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { ensureEmulators } from '../backend/emulators.mjs';
 import { runScript } from '../backend/processes.mjs';
 import { startBackend } from '../backend/start-backend.mjs';
-import { checkWorld } from './model/check-world.mjs';
+import { checkSimulation } from './model/check-simulation.mjs';
 import { GATEWAY_TIMEOUT_MS, runSimulation } from './run-simulation.mjs';
 
 const PROGRESS_INTERVAL = 500;
@@ -56,13 +56,18 @@ await runScript(async (addCleanup) => {
     if (count % PROGRESS_INTERVAL === 0)
       console.log(`${count} operations, ${getElapsedSeconds()} s`);
   }
-  const world = await runSimulation(backend, { seed, operationCount, concurrency, onProgress });
-  const report = await checkWorld(world);
-  printReport(world, report);
+  const simulation = await runSimulation(backend, {
+    seed,
+    operationCount,
+    concurrency,
+    onProgress,
+  });
+  const report = await checkSimulation(simulation);
+  printReport(simulation, report);
 
   const violationCount = report.violations.length;
   console.log(
-    `Seed ${seed}: ${operationCount} operations by ${world.users.length} users in ` +
+    `Seed ${seed}: ${operationCount} operations by ${simulation.users.length} users in ` +
       `${getElapsedSeconds()} s, ${violationCount} violations`,
   );
   return violationCount > 0 ? 1 : 0;

@@ -129,8 +129,8 @@ test('a payment that is unresolved after a day is logged as an error', async (te
 test('a payment whose fulfilment throws is completed by a later run', async (testContext) => {
   const { transaction } = await createUnreportedPayment(payMerchant);
   trackErrors(testContext, transaction);
-  const fulfill = () => Promise.reject(new Error('defect in fulfill'));
-  testContext.mock.method(context.paymentKinds.payMerchant, 'fulfill', fulfill, { times: 1 });
+  const throwError = () => Promise.reject(new Error('defect in fulfill'));
+  testContext.mock.method(context.paymentKinds.payMerchant, 'fulfill', throwError, { times: 1 });
   await runReconciliation();
   const stateAfterError = await getTransactionState(transaction);
 

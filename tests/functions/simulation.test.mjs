@@ -4,18 +4,20 @@ import { after, test } from 'node:test';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { startBackend } from '../../dev/backend/start-backend.mjs';
-import { checkWorld } from '../../dev/simulation/model/check-world.mjs';
+import { checkSimulation } from '../../dev/simulation/model/check-simulation.mjs';
 import { GATEWAY_TIMEOUT_MS, runSimulation } from '../../dev/simulation/run-simulation.mjs';
 import { paymentKinds } from '../../functions/src/features.js';
 
 const backend = await startBackend({ gatewayTimeoutMs: GATEWAY_TIMEOUT_MS });
 after(() => backend.stop());
 const { db } = backend.context;
-const world = await runSimulation(backend, { seed: 1, operationCount: 80, concurrency: 8 });
+const simulation = await runSimulation(backend, { seed: 1, operationCount: 80, concurrency: 8 });
 
 /** Credits the first send's payee again until the test ends, with or without a balanced posting. */
 async function plantDoubleCredit(testContext, { hasPosting }) {
-  const { payee, amountXof, correlationId } = world.intents.find(({ kind }) => kind === 'transfer');
+  const { payee, amountXof, correlationId } = simulation.intents.find(
+    ({ kind }) => kind === 'transfer',
+  );
   const addToWallet = (changeXof) =>
     db.doc(`balances/${payee.id}`).update({ walletXof: FieldValue.increment(changeXof) });
   const posting = db.doc(`ledger/${correlationId}_planted`);
@@ -32,14 +34,14 @@ async function plantDoubleCredit(testContext, { hasPosting }) {
 
 /** Resolves to the violations of the model itself, without those of the server's own audit. */
 async function listModelViolations() {
-  const { violations } = await checkWorld(world);
+  const { violations } = await checkSimulation(simulation);
   return violations
     .filter(({ code }) => !code.startsWith('AUDIT_'))
     .map(({ code, operationIndex }) => [code, operationIndex]);
 }
 
 test('a seeded run with faults ends without a violation', async () => {
-  assert.deepEqual((await checkWorld(world)).violations, []);
+  assert.deepEqual((await checkSimulation(simulation)).violations, []);
 });
 
 test('the run stores a Transaction of every payment kind', async () => {
@@ -50,7 +52,7 @@ test('the run stores a Transaction of every payment kind', async () => {
 });
 
 test('the run crashes the server', () => {
-  assert.ok(world.counts.faults.crash > 0);
+  assert.ok(simulation.counts.faults.crash > 0);
 });
 
 test('the model detects a double credit with a balanced posting, and names its operation', async (testContext) => {

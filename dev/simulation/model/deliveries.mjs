@@ -79,9 +79,9 @@ function countRecipientRecords({ transaction, recipient }, { stored }) {
 }
 
 /** Checks that each succeeded payment is delivered exactly once, and that no other one is. */
-export function* checkDeliveries({ world, stored, payments }) {
+export function* checkDeliveries({ simulation, stored, payments }) {
   const ticketsByTransaction = groupRecords(stored.tickets.values(), 'transactionId');
-  const records = { stored, ticketsByTransaction, nowMs: world.backend.context.clock.now() };
+  const records = { stored, ticketsByTransaction, nowMs: simulation.backend.context.clock.now() };
   for (const payment of payments.filter(({ transaction }) => transaction)) {
     const expectedCount = payment.state === 'succeeded' ? 1 : 0;
     for (const countDeliveries of [DELIVERY_COUNTERS[payment.kind], countRecipientRecords]) {

@@ -9,8 +9,8 @@ function* checkUnitCounts(name, { soldCount, remainingCount, unitCount }) {
 }
 
 /** Checks that no tier or product is oversold, and that each unsold unit is on sale again. */
-export function* checkInventory({ world, stored, payments }) {
-  const { unitCount } = world.inventory;
+export function* checkInventory({ simulation, stored, payments }) {
+  const { unitCount } = simulation.inventory;
   const soldCounts = createTotals();
   for (const { eventId, tier, state } of stored.tickets.values()) {
     if (state !== 'refunded') soldCounts.addAmount(`${eventId}/${tier}`, 1);
@@ -40,14 +40,15 @@ export function* checkInventory({ world, stored, payments }) {
 }
 
 /** Checks that no invoice is overpaid, and that the operator has received what Tama took for it. */
-export function* checkInvoices({ world, payments }) {
+export function* checkInvoices({ simulation, payments }) {
   const paidTotals = createTotals();
   for (const { kind, state, data, amountXof } of payments) {
     if (kind === 'payInvoice' && state === 'succeeded')
       paidTotals.addAmount(data.invoiceId, amountXof);
   }
-  for (const { invoiceId, totalXof } of world.invoices) {
-    const { payments: receipts } = world.backend.simulator.invoiceRegistry.invoices.get(invoiceId);
+  for (const { invoiceId, totalXof } of simulation.invoices) {
+    const { payments: receipts } =
+      simulation.backend.simulator.invoiceRegistry.invoices.get(invoiceId);
     const receivedXof = [...receipts.values()].reduce((sum, { amountXof }) => sum + amountXof, 0);
     const paidXof = paidTotals.getTotal(invoiceId);
     if (paidXof > totalXof || paidXof !== receivedXof) {

@@ -78,7 +78,7 @@ export function* checkBalances(run) {
       yield ['NOT_FROZEN', 'its chargeback has a shortfall', payment];
     }
   }
-  for (const user of run.world.users) {
+  for (const user of run.simulation.users) {
     const { walletXof } = run.stored.balances.get(user.id);
     const ledgerXof = ledgerTotals.getTotal(getWalletAccount(user));
     const modelXof = user.opening.walletXof + modelTotals.getTotal(getWalletAccount(user));
@@ -125,15 +125,15 @@ export function* checkDailyCap({ payments }) {
 }
 
 /** Checks the airtime that the operator holds for each line against the succeeded payments. */
-export function* checkAirtime({ world, payments }) {
+export function* checkAirtime({ simulation, payments }) {
   const changes = createTotals();
   for (const { state, source, user, airtimePayee, amountXof } of payments) {
     if (state !== 'succeeded') continue;
     if (source === 'airtime') changes.addAmount(user.id, -amountXof);
     if (airtimePayee) changes.addAmount(airtimePayee.id, amountXof);
   }
-  for (const { id, msisdn, opening } of world.users) {
-    const { airtimeXof } = world.backend.simulator.operator.findLine(msisdn);
+  for (const { id, msisdn, opening } of simulation.users) {
+    const { airtimeXof } = simulation.backend.simulator.operator.findLine(msisdn);
     const expectedXof = opening.airtimeXof + changes.getTotal(id);
     if (airtimeXof !== expectedXof) {
       yield ['WRONG_AIRTIME', `user ${id} has ${airtimeXof}, expected ${expectedXof}`];

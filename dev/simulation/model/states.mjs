@@ -52,7 +52,7 @@ export function* checkStates({ payments }) {
 }
 
 /** Checks that each Transaction and each partner record comes from an intent. */
-export function* checkUnknownRecords({ world, stored, payments }) {
+export function* checkUnknownRecords({ simulation, stored, payments }) {
   const transactionIds = new Set(payments.map(({ transaction }) => transaction?.id));
   for (const id of stored.transactions.keys()) {
     if (!transactionIds.has(id.replace(/_in$/, ''))) {
@@ -65,7 +65,7 @@ export function* checkUnknownRecords({ world, stored, payments }) {
     }
   }
   const correlationIds = new Set(payments.map(({ correlationId }) => correlationId));
-  for (const id of world.backend.simulator.book.payments.keys()) {
+  for (const id of simulation.backend.simulator.book.payments.keys()) {
     if (!correlationIds.has(id)) yield ['UNKNOWN_RECORD', `partner payment ${id} has no intent`];
   }
 }

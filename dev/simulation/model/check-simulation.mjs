@@ -53,15 +53,15 @@ async function readCollections(db) {
 }
 
 /** Returns each intent with its `transaction`, `partnerPayment` and final `state`. */
-function listPayments(world, { transactions }) {
+function listPayments(simulation, { transactions }) {
   const deposits = [...transactions.values()].filter(
     ({ operation }) => operation === 'cashDeposit',
   );
   const depositsByReference = new Map(deposits.map((record) => [record.partnerReference, record]));
-  return world.intents.map((intent) => {
+  return simulation.intents.map((intent) => {
     const { correlationId } = intent;
     const transaction = transactions.get(correlationId) ?? depositsByReference.get(correlationId);
-    const partnerPayment = world.findPartnerPayment(intent);
+    const partnerPayment = simulation.findPartnerPayment(intent);
     return { ...intent, transaction, partnerPayment, state: transaction?.state ?? 'not stored' };
   });
 }
@@ -77,15 +77,15 @@ function countStates(payments) {
 }
 
 /**
- * Resolves to `{ violations, stateCounts }` for a world that has recovered. Each check yields
+ * Resolves to `{ violations, stateCounts }` for a simulation that has recovered. Each check yields
  * `[code, message, payment]`; `payment` is absent if no single payment is at fault.
  */
-export async function checkWorld(world) {
-  const stored = await readCollections(world.backend.context.db);
-  const payments = listPayments(world, stored);
-  const violations = [...world.violations];
+export async function checkSimulation(simulation) {
+  const stored = await readCollections(simulation.backend.context.db);
+  const payments = listPayments(simulation, stored);
+  const violations = [...simulation.violations];
   for (const check of CHECKS) {
-    for (const [code, message, payment] of check({ world, stored, payments })) {
+    for (const [code, message, payment] of check({ simulation, stored, payments })) {
       const subject = payment ? `${payment.kind} ${payment.correlationId}: ` : '';
       violations.push({
         code,
@@ -94,7 +94,7 @@ export async function checkWorld(world) {
       });
     }
   }
-  const audit = await world.backend.actions.auditLedger();
+  const audit = await simulation.backend.actions.auditLedger();
   for (const { code, path, message } of audit.violations) {
     violations.push({ code: `AUDIT_${code}`, message: `${path}: ${message}` });
   }

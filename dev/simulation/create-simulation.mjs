@@ -41,16 +41,16 @@ export function drawRecentItem(random, items, predicate = () => true) {
 }
 
 /** Creates the users and the catalog of a run, and the record of what its clients ask and see. */
-export async function createWorld(backend, { seed, operationCount }) {
+export async function createSimulation(backend, { seed, operationCount }) {
   backend.context.clock.freeze(START_AT);
   await backend.actions.seedCatalog();
-  // About half of the tiers and products sell out.
-  const inventory = await importScarceInventory(backend, 3 + Math.floor(operationCount / 250));
+  // Inventory grows more slowly than demand, so that tiers and products sell out.
+  const inventory = await importScarceInventory(backend, 3 + Math.floor(operationCount / 600));
   const userCount = Math.min(100, 10 + Math.floor(operationCount / 50));
   const users = [];
   while (users.length < userCount) users.push(await createUser(backend, users.length));
 
-  const world = {
+  const simulation = {
     backend,
     users,
     inventory,
@@ -65,17 +65,17 @@ export async function createWorld(backend, { seed, operationCount }) {
     createOperation: (index) => ({
       index,
       random: createRandom(`${seed}:${index}`),
-      hasFaults: world.hasFaults,
+      hasFaults: simulation.hasFaults,
     }),
     count(section, name) {
-      world.counts[section][name] = (world.counts[section][name] ?? 0) + 1;
+      simulation.counts[section][name] = (simulation.counts[section][name] ?? 0) + 1;
     },
     addViolation(code, operation, message) {
-      world.violations.push({ code, operationIndex: operation.index, message });
+      simulation.violations.push({ code, operationIndex: operation.index, message });
     },
     /** Returns the partner's record of `intent`, if it has one. */
     findPartnerPayment: (intent) => backend.simulator.book.payments.get(intent.correlationId),
-    isPaidAtPartner: (intent) => world.findPartnerPayment(intent)?.state === 'succeeded',
+    isPaidAtPartner: (intent) => simulation.findPartnerPayment(intent)?.state === 'succeeded',
   };
-  return world;
+  return simulation;
 }
