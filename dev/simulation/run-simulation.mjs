@@ -6,9 +6,6 @@ import { injectPartnerFaults, operationStorage } from './partner-faults.mjs';
 import { createRandom } from './random.mjs';
 import { createSimulation } from './create-simulation.mjs';
 
-/** The gateway timeout of a backend for simulations. Each injected hang lasts this long. */
-export const GATEWAY_TIMEOUT_MS = SECOND_MS;
-
 const OPERATION_INTERVAL_MS = 5 * SECOND_MS;
 const RECOVERY_ROUND_COUNT = 4;
 const OPERATION_WEIGHTS = Object.fromEntries(

@@ -6,8 +6,10 @@ import { ensureEmulators } from '../backend/emulators.mjs';
 import { runScript } from '../backend/processes.mjs';
 import { startBackend } from '../backend/start-backend.mjs';
 import { checkSimulation } from './model/check-simulation.mjs';
-import { GATEWAY_TIMEOUT_MS, runSimulation } from './run-simulation.mjs';
+import { runSimulation } from './run-simulation.mjs';
 
+// Each injected hang lasts this long.
+const GATEWAY_TIMEOUT_MS = 1000;
 const PROGRESS_INTERVAL = 500;
 const MAX_PRINTED_VIOLATIONS = 50;
 

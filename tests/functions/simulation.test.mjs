@@ -5,10 +5,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { startBackend } from '../../dev/backend/start-backend.mjs';
 import { checkSimulation } from '../../dev/simulation/model/check-simulation.mjs';
-import { GATEWAY_TIMEOUT_MS, runSimulation } from '../../dev/simulation/run-simulation.mjs';
+import { runSimulation } from '../../dev/simulation/run-simulation.mjs';
 import { paymentKinds } from '../../functions/src/features.js';
 
-const backend = await startBackend({ gatewayTimeoutMs: GATEWAY_TIMEOUT_MS });
+const backend = await startBackend();
 after(() => backend.stop());
 const { db } = backend.context;
 const simulation = await runSimulation(backend, { seed: 1, operationCount: 80, concurrency: 8 });
