@@ -21,8 +21,18 @@ function parseEdit(text, previousText) {
   return /^0*$/.test(amountText) ? { ok: true, amountXof: null } : parseAmountXof(amountText);
 }
 
-/** A large input of whole francs. `value` is a number or null. `children` show when there is no error. */
-export default function AmountField({ value, onChange, errorMessage, autoFocus = true, children }) {
+/**
+ * A large input of whole francs, or of another `unit`: `{ symbol, label, invalidMessage? }`.
+ * `value` is a number or null. `children` show when there is no error.
+ */
+export default function AmountField({
+  value,
+  onChange,
+  unit = { symbol: 'F', label: t`Amount in francs` },
+  errorMessage,
+  autoFocus = true,
+  children,
+}) {
   const styles = useStyles();
   const { colors } = useThemeTokens();
   const [rejection, setRejection] = useState(null);
@@ -34,7 +44,8 @@ export default function AmountField({ value, onChange, errorMessage, autoFocus =
     if (result.ok) onChange(result.amountXof);
   }
 
-  const message = rejection?.value === value ? getErrorMessage(rejection) : errorMessage;
+  const message =
+    rejection?.value === value ? (unit.invalidMessage ?? getErrorMessage(rejection)) : errorMessage;
   return (
     <FlexBox align="center" justify="center" gap="xs" style={styles.frame}>
       <FlexBox isRow>
@@ -44,7 +55,7 @@ export default function AmountField({ value, onChange, errorMessage, autoFocus =
             {text || '0'}
           </StyledText>
           <TextInput
-            aria-label={t`Amount in francs`}
+            aria-label={unit.label}
             value={text}
             onChangeText={handleChangeText}
             placeholder="0"
@@ -56,7 +67,7 @@ export default function AmountField({ value, onChange, errorMessage, autoFocus =
           />
         </View>
         <StyledText variant="display" color="textSecondary" style={styles.currency}>
-          F
+          {unit.symbol}
         </StyledText>
       </FlexBox>
       {message ? (

@@ -20,6 +20,7 @@ import StyledText from './ui/styled-text';
  */
 export default function AmountForm({
   title = t`Amount`,
+  headerAction,
   initialAmountXof = null,
   minXof = MIN_TRANSFER_XOF,
   presets = [],
@@ -60,7 +61,7 @@ export default function AmountForm({
     </>
   );
   return (
-    <ScreenLayout variant="form" title={title} footer={footer}>
+    <ScreenLayout variant="form" title={title} headerAction={headerAction} footer={footer}>
       <ConnectionNotice />
       {children}
       <AmountField
