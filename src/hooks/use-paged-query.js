@@ -5,17 +5,17 @@ import { useQuery } from './use-query';
 import { useRuntime } from './use-runtime';
 
 /**
- * Like useQuery for an ordered list, with `loadNextPage`, `hasNextPage`, `isLoadingNextPage` and
- * `nextPageError`. Only the first page is cached. Later pages are dropped when it ends elsewhere.
+ * Extends `firstPage`, the first records of the ordered list `descriptor`. Returns all loaded records
+ * as `data`, with `loadNextPage`, `hasNextPage`, `isLoadingNextPage` and `nextPageError`.
+ * Later pages are not cached, and are dropped when the first one ends elsewhere.
  */
-export function usePagedQuery(descriptor, options) {
+export function useLaterPages(descriptor, firstPage) {
   const { api } = useRuntime();
-  const firstPage = useQuery(descriptor, options);
   const [continuation, setContinuation] = useState(null);
 
-  const anchor = `${descriptor.key}/${firstPage.data?.at(-1)?.id}`;
+  const anchor = `${descriptor.key}/${firstPage?.at(-1)?.id}`;
   const laterPages = continuation?.anchor === anchor ? continuation.pages : [];
-  const pages = firstPage.data ? [firstPage.data, ...laterPages] : [];
+  const pages = firstPage ? [firstPage, ...laterPages] : [];
   const hasNextPage = pages.at(-1)?.length >= descriptor.limit;
 
   const nextPage = useAction(async () => {
@@ -24,11 +24,16 @@ export function usePagedQuery(descriptor, options) {
   });
 
   return {
-    ...firstPage,
-    data: firstPage.data && pages.flat(),
+    data: firstPage && pages.flat(),
     hasNextPage,
     isLoadingNextPage: nextPage.isRunning,
     nextPageError: nextPage.error,
     loadNextPage: () => hasNextPage && nextPage.run(),
   };
+}
+
+/** Like useQuery for an ordered list, with the paging fields of useLaterPages. */
+export function usePagedQuery(descriptor, options) {
+  const firstPage = useQuery(descriptor, options);
+  return { ...firstPage, ...useLaterPages(descriptor, firstPage.data) };
 }
