@@ -34,7 +34,13 @@ export function useSavedContacts() {
   };
 }
 
-/** Returns the people of the latest Transactions, each `{ name, msisdn }`, newest first. */
+/** The counterparty of an outgoing line payment is a number or a pass, not a person's name. */
+function getPersonName(transaction) {
+  const isNamed = transaction.kind === 'send' || transaction.direction === 'in';
+  return isNamed ? getCounterpartyName(transaction) : null;
+}
+
+/** Returns the people of the latest Transactions, newest first, each `{ name, msisdn }`. `name` can be null. */
 export function useRecentRecipients() {
   const userId = useUserId();
   const ownMsisdn = useSession((session) => session.msisdn);
@@ -44,8 +50,8 @@ export function useRecentRecipients() {
   const recipients = new Map();
   for (const transaction of [...history, ...sends]) {
     const { counterpartyMsisdn: msisdn, state } = transaction;
-    if (msisdn && msisdn !== ownMsisdn && state === 'succeeded' && !recipients.has(msisdn)) {
-      recipients.set(msisdn, { name: getCounterpartyName(transaction), msisdn });
+    if (msisdn && msisdn !== ownMsisdn && state === 'succeeded' && !recipients.get(msisdn)?.name) {
+      recipients.set(msisdn, { name: getPersonName(transaction), msisdn });
     }
   }
   return [...recipients.values()].slice(0, MAX_RECENT_COUNT);

@@ -36,7 +36,7 @@ function findRecipients(recipients, text) {
   const isNumber = /^\d+$/.test(digits);
   return recipients
     .filter(({ name, msisdn }) =>
-      isNumber ? msisdn.includes(digits) : matchesSearchQuery(name, text),
+      isNumber ? msisdn.includes(digits) : matchesSearchQuery(name ?? '', text),
     )
     .filter(
       (match, index, all) => all.findIndex(({ msisdn }) => msisdn === match.msisdn) === index,
