@@ -17,7 +17,8 @@ function isSamePayment(first, second) {
  * - `callable` and `payload`: the request, without the fields that the pipeline adds.
  * - `kind`, `amountXof`, `feeXof` and, for data, `dataMb`: what the user confirms.
  * - `details`, optional: a bill's `category` or `service`, which selects the icon.
- * - `fundingSources`: the choices, the first being the default.
+ * - `fundingSources`: the choices, the first being the default. A resumed payment also has its
+ *   selected `fundingSource`.
  * - `review`: the text of the sheet, `{ title, name, subtitle?, isPerson?, amountLabel?, feeLabel?,
  *   totalLabel?, rows?: [{ label, value }], warnings?: [text] }`.
  */
@@ -67,7 +68,10 @@ export function createPaymentActions(dependencies) {
         ...draft,
         requestId: unresolvedIntent?.requestId ?? device.createUuid(),
         // The server refuses a known request id with another funding source.
-        ...(unresolvedIntent && { fundingSources: [unresolvedIntent.fundingSource] }),
+        ...(unresolvedIntent && {
+          fundingSource: unresolvedIntent.fundingSource,
+          fundingSources: [unresolvedIntent.fundingSource],
+        }),
       };
       return new Promise((resolve) => statusStore.setState({ paymentPrompt: { intent, resolve } }));
     },

@@ -43,18 +43,26 @@ function OutcomeNotice({ transaction }) {
   );
 }
 
-/** Reopens the payment that the user left for this top-up. */
-function ResumeButton({ intent }) {
+/** Reopens the payment that the user left for this top-up, once `refreshBalance` has settled. */
+function ResumeButton({ intent, refreshBalance }) {
   const { payments, statusStore } = useRuntime();
   const { name } = intent.review;
 
-  function resumePayment() {
+  const resumption = useAction(async () => {
+    await refreshBalance();
     statusStore.setState(({ suspendedIntents }) => ({
       suspendedIntents: suspendedIntents.slice(0, -1),
     }));
     payments.requestPayment(intent);
-  }
-  return <ActionButton variant="accent" label={t`Continue with ${name}`} onPress={resumePayment} />;
+  });
+  return (
+    <ActionButton
+      variant="accent"
+      label={t`Continue with ${name}`}
+      isLoading={resumption.isRunning}
+      onPress={resumption.run}
+    />
+  );
 }
 
 /** The receipt of a succeeded, failed or reversed Transaction. `isNew` is true right after paying. */
@@ -72,7 +80,9 @@ export default function SettledReceipt({ transaction, isNew }) {
 
   // The sheet of a resumed payment checks the cached balance, which must include this top-up.
   const isNewTopUp = isNewSuccess && TOP_UP_OPERATIONS.includes(transaction.operation);
-  useQuery(isNewTopUp ? getBalanceQuery(transaction.userId) : null, { isLive: true });
+  const balance = useQuery(isNewTopUp ? getBalanceQuery(transaction.userId) : null, {
+    isLive: true,
+  });
 
   const { getTitle, PrivateHighlight, Actions } = getReceiptPresenter(transaction);
   const titles = {
@@ -83,7 +93,7 @@ export default function SettledReceipt({ transaction, isNew }) {
   const footer = (
     <>
       {isNewTopUp && suspendedIntent ? (
-        <ResumeButton intent={suspendedIntent} />
+        <ResumeButton intent={suspendedIntent} refreshBalance={balance.refresh} />
       ) : (
         <ActionButton
           variant="secondary"

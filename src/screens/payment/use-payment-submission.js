@@ -15,7 +15,7 @@ import { getOpenCheckout } from '../checkout/checkout-session';
 export function usePaymentSubmission(intent) {
   const navigation = useNavigation();
   const { device, payments, session } = useRuntime();
-  const [payment, setPayment] = useState({ ...intent, fundingSource: intent.fundingSources[0] });
+  const [payment, setPayment] = useState({ fundingSource: intent.fundingSources[0], ...intent });
 
   async function readCredentials({ pin, usesBiometrics }) {
     if (!usesBiometrics) return { pin };
