@@ -1,0 +1,12 @@
+import { t } from '@lingui/core/macro';
+
+import ChoicePills from '../../components/ui/choice-pills';
+
+/** The choice between 'airtime' and 'data'. */
+export default function BalanceKindPills({ value, onChange }) {
+  const options = [
+    { value: 'airtime', label: t`Airtime` },
+    { value: 'data', label: t`Data` },
+  ];
+  return <ChoicePills isCentered options={options} value={value} onChange={onChange} />;
+}
