@@ -21,6 +21,16 @@ import { readSnapshot, toFirestoreTarget } from './firestore-query';
 export function createApi({ firebase, durations, onReachability, onServerTime }) {
   const { auth, db, functions } = firebase;
 
+  /** Firebase Auth signs the user out if this lookup shows that the session is revoked. */
+  async function checkRevocation() {
+    await auth.currentUser?.reload().catch(() => {});
+  }
+
+  async function renewToken() {
+    await checkRevocation();
+    await auth.currentUser?.getIdToken(true).catch(() => {});
+  }
+
   async function runRequest(sendRequest, timeoutMs = durations.requestTimeoutMs) {
     try {
       const result = await applyTimeout(auth.authStateReady().then(sendRequest), timeoutMs);
@@ -30,8 +40,7 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
       const error = toRequestError(sdkError);
       onReachability(!isConnectionError(error));
       if (error.details.serverTimeMs) onServerTime(error.details.serverTimeMs);
-      // A refresh of a revoked token fails, and Firebase Auth then signs the user out.
-      if (error.reason === 'UNAUTHENTICATED') auth.currentUser?.getIdToken(true).catch(() => {});
+      if (error.reason === 'UNAUTHENTICATED') renewToken();
       throw error;
     }
   }
@@ -88,6 +97,7 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
 
   return {
     callFunction,
+    checkRevocation,
     fetchQuery,
     watchQuery,
     mergeDocument: (path, data) => runRequest(() => setDoc(doc(db, path), data, { merge: true })),
