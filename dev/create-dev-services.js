@@ -13,6 +13,9 @@ const DEV_CONFIG = {
   passUssdCode: '#100#',
 };
 
+// React already logs a render error to the console, and development sends nothing to Sentry.
+const DEV_CRASH_REPORTER = { setUserId() {}, reportError() {} };
+
 /** Returns the app's services, connected to the emulators that `connection` describes on `host`. */
 export function createDevServices({
   host,
@@ -31,6 +34,7 @@ export function createDevServices({
   connectFunctionsEmulator(firebase.functions, host, functionsPort);
   return {
     config: DEV_CONFIG,
+    crashReporter: DEV_CRASH_REPORTER,
     createBilling,
     device,
     durations: { ...DURATIONS, ...durations },

@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { RuntimeContext } from './hooks/use-runtime';
 import { followLanguage } from './locales';
 import RootNavigator from './navigation/root-navigator';
+import RenderErrorBoundary from './screens/recovery/render-error-boundary';
 import { createRuntime } from './stores/create-runtime';
 
 function createLocalizedRuntime(services) {
@@ -32,7 +33,9 @@ export default function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeContext value={runtime}>
-          <RootNavigator />
+          <RenderErrorBoundary onError={services.crashReporter.reportError}>
+            <RootNavigator />
+          </RenderErrorBoundary>
         </RuntimeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -13,6 +13,7 @@ import PaymentSheet from '../screens/payment/payment-sheet';
 import ReceiptScreen from '../screens/payment/receipt-screen';
 import WalletLockedScreen from '../screens/payment/wallet-locked-screen';
 import profileRoutes from '../screens/profile/routes';
+import ForgotPinScreen from '../screens/recovery/forgot-pin-screen';
 import sendRoutes from '../screens/send/routes';
 import BiometricsOfferScreen from '../screens/sign-in/biometrics-offer-screen';
 import CodeScreen from '../screens/sign-in/code-screen';
@@ -25,7 +26,7 @@ import { localizeScreens } from './localize-screens';
 const Stack = createNativeStackNavigator();
 
 // Only the screens of the current stage exist, so no navigation can skip a sign-in step.
-const PIN_SCREENS = localizeScreens({ SignInPin: PinScreen });
+const PIN_SCREENS = localizeScreens({ SignInPin: PinScreen, ForgotPin: ForgotPinScreen });
 const SCREENS_BY_STAGE = {
   signedOut: localizeScreens({ SignInNumber: NumberScreen, SignInCode: CodeScreen }),
   createPin: PIN_SCREENS,
@@ -57,6 +58,8 @@ export default function RootNavigator() {
   const sessionStage = useSession((session) => session.stage);
   const hasBiometricsOffer = useStatus((status) => status.biometricsOfferPin !== null);
   const stage = sessionStage === 'ready' && hasBiometricsOffer ? 'offerBiometrics' : sessionStage;
+  // ForgotPin exists on both sides of the PIN check, and must not stay open across it.
+  const navigationKey = stage === 'ready' ? 'verified' : 'unverified';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
@@ -64,7 +67,12 @@ export default function RootNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {SCREENS_BY_STAGE[stage].map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            navigationKey={navigationKey}
+          />
         ))}
       </Stack.Navigator>
       <PaymentPrompt />

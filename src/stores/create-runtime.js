@@ -13,13 +13,15 @@ const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
 
 /**
  * Creates the stores and actions of one running app from the entry's `services`:
- * `{ config, createBilling, device, durations, firebase }`.
+ * `{ config, crashReporter, createBilling, device, durations, firebase }`.
  * Nothing reaches the network before `startMonitors()`.
  */
 export function createRuntime(services) {
-  const { device, durations, firebase } = services;
+  const { crashReporter, device, durations, firebase } = services;
   const sessionStore = createSessionStore(device.files);
   const statusStore = createStatusStore();
+  crashReporter.setUserId(sessionStore.getState().userId);
+  sessionStore.subscribe(({ userId }) => crashReporter.setUserId(userId));
 
   // Phone clocks are often wrong, so promotions and countdowns use the server's time.
   const clock = { now: () => Date.now() + sessionStore.getState().clockOffsetMs };

@@ -12,6 +12,12 @@ export const SIGNED_OUT_STATE = {
   msisdn: null,
   lockedUntil: 0,
   hasDeviceCredential: false,
+  /** What the server reports before the PIN is verified. The 'ready' stage reads the User instead. */
+  pinResetEffectiveAt: null,
+  isSuspended: false,
+  /** Whether the server, and not the user, ended the previous session. */
+  wasRevoked: false,
+  hasUnsyncedLanguage: false,
   /** Payments whose outcome is unknown, by request id. They never hold a PIN. */
   intents: {},
 };

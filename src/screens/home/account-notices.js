@@ -11,6 +11,7 @@ import { useCachedBalance } from '../../hooks/use-account';
 import { useLockedUntil } from '../../hooks/use-deadline';
 import { useSession, useStatus } from '../../hooks/use-runtime';
 import { formatTransactionTotal } from '../../utils/transaction-labels';
+import PendingResetNotice from '../recovery/pending-reset-notice';
 
 function UnresolvedPaymentNotice({ intent }) {
   const navigation = useNavigation();
@@ -39,7 +40,11 @@ export default function AccountNotices({ queries }) {
   return (
     <>
       <ConnectionNotice queries={queries} />
-      <ErrorNotice error={isFrozen ? { reason: 'WALLET_FROZEN' } : null} />
+      <PendingResetNotice />
+      <ErrorNotice
+        error={isFrozen ? { reason: 'WALLET_FROZEN' } : null}
+        action={{ label: t`Help`, onPress: () => navigation.navigate('Help') }}
+      />
       {lockedUntil && (
         <NoticeBanner
           tone="error"

@@ -6,10 +6,16 @@ import ActionButton from '../../components/ui/action-button';
 import ScreenLayout from '../../components/ui/screen-layout';
 import StateMessage from '../../components/ui/state-message';
 import { useLockedUntil } from '../../hooks/use-deadline';
+import ForgotPinButton from '../recovery/forgot-pin-button';
 
 export default function WalletLockedScreen({ navigation }) {
   const lockedUntil = useLockedUntil();
-  const footer = <ActionButton label={t`Back to home`} onPress={navigation.popToTop} />;
+  const footer = (
+    <>
+      <ForgotPinButton />
+      <ActionButton label={t`Back to home`} onPress={navigation.popToTop} />
+    </>
+  );
   return (
     <ScreenLayout variant="form" footer={footer}>
       {lockedUntil ? (

@@ -10,21 +10,17 @@ import ActionButton from '../../components/ui/action-button';
 import BrandMark from '../../components/ui/brand-mark';
 import FlexBox from '../../components/ui/flex-box';
 import HeroPanel from '../../components/ui/hero-panel';
+import NoticeBanner from '../../components/ui/notice-banner';
 import ScreenLayout from '../../components/ui/screen-layout';
 import StyledText from '../../components/ui/styled-text';
 import { RADIUS, SPACE } from '../../constants/design-tokens';
+import { LANGUAGE_NAMES } from '../../constants/languages';
 import { useAction } from '../../hooks/use-action';
 import { useRuntime, useSession } from '../../hooks/use-runtime';
 
-// Each language is named in itself, so that its speakers can find it.
-const OTHER_LANGUAGES = {
-  fr: { language: 'en', label: 'English' },
-  en: { language: 'fr', label: 'Français' },
-};
-
 function WelcomeHero() {
-  const { sessionStore } = useRuntime();
-  const { language, label } = OTHER_LANGUAGES[useSession((session) => session.language)];
+  const { session } = useRuntime();
+  const otherLanguage = useSession(({ language }) => (language === 'fr' ? 'en' : 'fr'));
   return (
     <HeroPanel isRounded>
       <FlexBox isRow gap="md">
@@ -35,8 +31,8 @@ function WelcomeHero() {
         <ActionButton
           isCompact
           variant="onHeader"
-          label={label}
-          onPress={() => sessionStore.setState({ language })}
+          label={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => session.setLanguage(otherLanguage)}
           style={{ borderRadius: RADIUS.pill }}
         />
       </FlexBox>
@@ -54,6 +50,7 @@ function WelcomeHero() {
 
 export default function NumberScreen({ navigation }) {
   const { session } = useRuntime();
+  const wasRevoked = useSession((state) => state.wasRevoked);
   const { control, handleSubmit } = useForm({ defaultValues: { number: '' } });
   const request = useAction(async ({ number }) => {
     const { msisdn } = parseMobileNumber(number);
@@ -75,6 +72,7 @@ export default function NumberScreen({ navigation }) {
         />
       }
     >
+      {wasRevoked && <NoticeBanner>{t`Your session has ended. Sign in again.`}</NoticeBanner>}
       <MobileNumberField
         control={control}
         name="number"

@@ -10,18 +10,34 @@ import { useAction } from '../../hooks/use-action';
 import { useLockedUntil } from '../../hooks/use-deadline';
 import { useRuntime, useSession } from '../../hooks/use-runtime';
 import { getErrorMessage } from '../../utils/error-messages';
+import ForgotPinButton from '../recovery/forgot-pin-button';
+import PendingResetNotice from '../recovery/pending-reset-notice';
+import SuspendedAccount from './suspended-account';
+
+// These refusals replace the keypad, and must not stay on it once they are lifted.
+const BLOCKING_REASONS = ['WALLET_LOCKED', 'WALLET_FROZEN'];
 
 export default function PinScreen() {
   const { session } = useRuntime();
   const isNewUser = useSession(({ stage }) => stage === 'createPin');
+  const isSuspended = useSession((state) => state.isSuspended);
   const lockedUntil = useLockedUntil();
   const { run, isRunning, error } = useAction(session.submitSignInPin);
-  const errorMessage = error && error.reason !== 'WALLET_LOCKED' ? getErrorMessage(error) : null;
+  const errorMessage =
+    error && !BLOCKING_REASONS.includes(error.reason) ? getErrorMessage(error) : null;
   const padProps = { errorMessage, isBusy: isRunning, onComplete: run };
 
+  if (isSuspended) return <SuspendedAccount />;
   if (lockedUntil) {
+    const footer = (
+      <>
+        <ForgotPinButton />
+        <SupportButton variant="link" />
+      </>
+    );
     return (
-      <ScreenLayout variant="form" onBack={session.signOut} footer={<SupportButton />}>
+      <ScreenLayout variant="form" onBack={session.signOut} footer={footer}>
+        <PendingResetNotice />
         <LockMessage lockedUntil={lockedUntil} />
       </ScreenLayout>
     );
@@ -41,6 +57,8 @@ export default function PinScreen() {
       heading={t`Welcome back`}
       message={t`This number already has a Tama account.`}
       pad={<PinPad prompt={t`Enter your PIN`} {...padProps} />}
+      notice={<PendingResetNotice />}
+      headerAction={<ForgotPinButton isInHeader />}
       onBack={session.signOut}
     />
   );
