@@ -26,7 +26,7 @@ function TvActions() {
   return (
     <ActionButton
       variant="link"
-      label={t`See TV and VOD`}
+      label={t`See TV & VOD`}
       onPress={() => navigation.navigate('Tv')}
     />
   );

@@ -9,9 +9,9 @@ import QueryList from '../../../components/query-list';
 import ActionButton from '../../../components/ui/action-button';
 import ChoicePills from '../../../components/ui/choice-pills';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import SkeletonCards from '../../../components/ui/skeleton-cards';
 import { SPACE } from '../../../constants/design-tokens';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
+import CardSkeleton from '../card-skeleton';
 import { ECARD_CATEGORIES } from './ecard-categories';
 import EcardTile from './ecard-tile';
 
@@ -45,12 +45,12 @@ export default function EcardsScreen({ navigation }) {
   );
 
   return (
-    <ScreenLayout variant="list" title={t`Games and e-cards`} headerAction={myCodesButton}>
+    <ScreenLayout variant="list" title={t`Games & e-cards`} headerAction={myCodesButton}>
       <QueryList
         query={query}
         numColumns={2}
         header={<ChoicePills options={options} value={category} onChange={setCategory} />}
-        skeleton={<SkeletonCards rowCount={3} />}
+        skeleton={<CardSkeleton rowCount={3} columnCount={2} imageHeight={120} />}
         empty={empty}
         renderItem={({ item, index }) => (
           <EcardTile

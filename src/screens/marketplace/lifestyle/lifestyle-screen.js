@@ -7,10 +7,10 @@ import { getArticlesQuery, OPENED_ARTICLES_ENTRY } from '../../../api/queries/co
 import QueryList from '../../../components/query-list';
 import ChoicePills from '../../../components/ui/choice-pills';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import SkeletonCards from '../../../components/ui/skeleton-cards';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
 import { useCacheEntry } from '../../../hooks/use-query';
 import { useRuntime } from '../../../hooks/use-runtime';
+import CardSkeleton from '../card-skeleton';
 import { ARTICLE_KINDS } from './article-kinds';
 import ArticlePreview from './article-preview';
 
@@ -29,7 +29,7 @@ function PublishedArticles({ kind, header, onShowAll }) {
     <QueryList
       query={query}
       header={header}
-      skeleton={<SkeletonCards columnCount={1} imageHeight={180} />}
+      skeleton={<CardSkeleton rowCount={2} imageHeight={180} />}
       empty={empty}
       getItemType={(item, index) => (index === 0 ? 'featured' : 'row')}
       renderItem={({ item, index }) => <ArticlePreview article={item} isFeatured={index === 0} />}

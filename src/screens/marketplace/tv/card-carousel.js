@@ -1,27 +1,13 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import SectionTitle from '../../../components/ui/section-title';
-import { SPACE } from '../../../constants/design-tokens';
+import CardRow from '../card-row';
 
-/** A titled, scrolling row of `items` that extends to the screen's edges. It is absent if empty. */
+/** A titled, scrolling row of `items`. It is absent if there are none. */
 export default function CardCarousel({ title, items, renderCard }) {
   if (items.length === 0) return null;
   return (
     <>
       <SectionTitle title={title} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
-        {items.map(renderCard)}
-      </ScrollView>
+      <CardRow>{items.map(renderCard)}</CardRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
-});

@@ -7,9 +7,9 @@ import ConnectionNotice from '../../../components/connection-notice';
 import QueryContent from '../../../components/query-content';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import SectionTitle from '../../../components/ui/section-title';
-import SkeletonCards from '../../../components/ui/skeleton-cards';
 import SurfaceCard from '../../../components/ui/surface-card';
 import { useQuery } from '../../../hooks/use-query';
+import CardSkeleton from '../card-skeleton';
 import EcardTile from '../ecards/ecard-tile';
 import CardCarousel from './card-carousel';
 import PlanCard from './plan-card';
@@ -52,7 +52,7 @@ export default function TvScreen({ navigation }) {
     action: { label: t`Try again`, onPress: plans.refresh },
   };
   return (
-    <ScreenLayout title={t`TV and VOD`} onRefresh={refreshQueries}>
+    <ScreenLayout title={t`TV & VOD`} onRefresh={refreshQueries}>
       {plans.data && <ConnectionNotice queries={queries} />}
       {subscriptions.data?.length > 0 && (
         <>
@@ -62,7 +62,7 @@ export default function TvScreen({ navigation }) {
       )}
       <QueryContent
         query={plans}
-        skeleton={<SkeletonCards columnCount={1} imageHeight={180} />}
+        skeleton={<CardSkeleton rowCount={2} imageHeight={180} />}
         empty={empty}
       >
         {() => (
