@@ -19,6 +19,7 @@ import StyledText from './ui/styled-text';
 
 function getKindLabel({ kind, direction, operation }) {
   if (operation === 'cashDeposit') return t`Cash deposit`;
+  if (operation === 'buyPass') return direction === 'in' ? t`Pass received` : t`Pass`;
   if (kind === 'send') return direction === 'in' ? t`Received` : t`Sent`;
   return TRANSACTION_KINDS[kind].getLabel();
 }

@@ -16,7 +16,7 @@ function isSamePayment(first, second) {
  * Creates the app's side of the payment pipeline. An intent is plain JSON:
  * - `callable` and `payload`: the request, without the fields that the pipeline adds.
  * - `kind`, `amountXof`, `feeXof` and, for data, `dataMb`: what the user confirms.
- * - `details`, optional: a bill's `category` or `service`, which selects the icon.
+ * - `details`, optional: a `pass`, or a bill's `category` or `service`, which selects the icon.
  * - `fundingSources`: the choices, the first being the default. A resumed payment also has its
  *   selected `fundingSource`.
  * - `review`: the text of the sheet, `{ title, name, subtitle?, isPerson?, amountLabel?, feeLabel?,

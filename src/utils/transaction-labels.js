@@ -27,9 +27,10 @@ export const TRANSACTION_KINDS = {
   purchase: { icon: ShoppingBag, getLabel: () => t`Purchase` },
 };
 
-/** Returns the icon of a Transaction or an intent: that of its kind, or of a bill's category. */
+/** Returns the icon of a Transaction or an intent: that of its kind, a pass or a bill's category. */
 export function getTransactionIcon({ kind, operation, details }) {
   if (operation === 'cashDeposit') return Banknote;
+  if (details?.pass) return Wifi;
   const category = kind === 'bill' ? BILL_CATEGORIES[details?.category ?? details?.service] : null;
   return (category ?? TRANSACTION_KINDS[kind]).icon;
 }

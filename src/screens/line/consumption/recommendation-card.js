@@ -21,8 +21,8 @@ export default function RecommendationCard({ recommendation, onPress }) {
       leading={<IconBadge icon={Lightbulb} tone="success" background="surface" />}
       title={t`Save ${saving} with ${name}`}
       subtitle={plural(purchaseCount, {
-        one: `Your last 30 days would have cost ${cost} instead of ${spent}.`,
-        other: `With # of these passes, your last 30 days would have cost ${cost} instead of ${spent}.`,
+        one: `Your calls, SMS and data of the last 30 days would have cost ${cost} instead of ${spent}.`,
+        other: `With # of these passes, your calls, SMS and data of the last 30 days would have cost ${cost} instead of ${spent}.`,
       })}
       onPress={onPress}
       style={styles.card}

@@ -50,7 +50,7 @@ function NoActivePassRow() {
     <ListRow
       leading={<IconBadge icon={Wifi} tone="neutral" />}
       title={t`No active pass`}
-      subtitle={t`Choose one to call and browse for less.`}
+      subtitle={t`Call and browse for less`}
       onPress={() => navigation.navigate('Passes')}
     />
   );

@@ -31,7 +31,7 @@ function selectPasses(passes, category, nowMs) {
 }
 
 /** Route params, both optional: `passId`, whose offer opens at once, and the gift's `recipient`. */
-export default function PassesScreen({ route }) {
+export default function PassesScreen({ navigation, route }) {
   const { passId, recipient } = route.params ?? {};
   const { config } = useRuntime();
   const isOnline = useIsOnline();
@@ -43,6 +43,9 @@ export default function PassesScreen({ route }) {
 
   // A USSD code buys for the line that dials it, so a gift needs a connection.
   const canBuy = recipient ? isOnline : isOperatorLine;
+  const needsRecipient = !recipient && !isOperatorLine;
+  const openRecipientPicker = () =>
+    navigation.navigate('LineRecipient', { returnRoute: route.name });
   const linkedPass = catalog.data?.find(({ id }) => id === passId);
   const linkedPassId = linkedPass?.id;
   const openLinkedPass = useEffectEvent(() => canBuy && buyPass(linkedPass));
@@ -70,7 +73,7 @@ export default function PassesScreen({ route }) {
       ) : (
         <ReceivingLineCard recipient={recipient} />
       )}
-      {!recipient && !isOperatorLine && <RecipientRequiredNotice />}
+      {needsRecipient && <RecipientRequiredNotice />}
       {passId && catalog.data && !linkedPass && (
         <NoticeBanner tone="warning">{getErrorMessage({ reason: 'OFFER_NOT_FOUND' })}</NoticeBanner>
       )}
@@ -88,8 +91,8 @@ export default function PassesScreen({ route }) {
                 key={pass.id}
                 pass={pass}
                 nowMs={nowMs}
-                isDisabled={!canBuy}
-                onPress={() => buyPass(pass)}
+                isDisabled={!canBuy && !isOnline}
+                onPress={() => (needsRecipient ? openRecipientPicker() : buyPass(pass))}
               />
             ))}
           </FlexBox>

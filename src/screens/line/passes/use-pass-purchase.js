@@ -47,6 +47,7 @@ export function usePassPurchase(recipient) {
       callable: 'buyPass',
       payload: { passId: pass.id, recipientMsisdn: recipient?.msisdn },
       kind: 'purchase',
+      details: { pass },
       amountXof: getPassPrice(pass, clock.now()),
       fundingSources: listFundingSources(),
       review: createPassReview(pass, recipient),

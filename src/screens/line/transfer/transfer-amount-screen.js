@@ -7,6 +7,7 @@ import PayeeCard from '../../../components/payee-card';
 import ActionButton from '../../../components/ui/action-button';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import StateMessage from '../../../components/ui/state-message';
+import { SPACE } from '../../../constants/design-tokens';
 import { useBalanceQuery, useUser } from '../../../hooks/use-account';
 import { useRuntime, useSession } from '../../../hooks/use-runtime';
 import { getErrorMessage } from '../../../utils/error-messages';
@@ -28,7 +29,7 @@ function createTransferIntent(recipient, kind, quantity) {
     ...quantity,
     fundingSources: [kind],
     review: {
-      title: kind === 'data' ? t`Confirm the data transfer` : t`Confirm the airtime transfer`,
+      title: t`Confirm the transfer`,
       ...describeRecipient(recipient),
       isPerson: true,
       totalLabel: kind === 'data' ? t`From your data` : t`From your airtime`,
@@ -80,6 +81,7 @@ export default function TransferAmountScreen({ navigation, route }) {
       variant="link"
       label={t`Pay by wallet`}
       onPress={() => navigation.navigate('TopUp', { recipient, kind })}
+      style={{ marginRight: SPACE.sm }}
     />
   );
   const header = (
