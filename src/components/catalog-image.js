@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../hooks/use-theme-tokens';
@@ -8,18 +9,24 @@ import ThemedIcon from './ui/themed-icon';
 /** Catalog artwork under `children`. The brand's rings and `icon` show until it loads, or if it fails. */
 export default function CatalogImage({ imageUrl, icon, contentPosition, style, children }) {
   const styles = useStyles();
+  // Left under loaded artwork, the dark fallback shows as a fringe at rounded corners.
+  const [loadedUrl, setLoadedUrl] = useState(null);
+  const isLoaded = Boolean(imageUrl) && loadedUrl === imageUrl;
   return (
     <View style={[styles.frame, style]}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.fallback]}>
-        <SoundRings size={220} />
-        {icon && <ThemedIcon icon={icon} color="accent" size={28} />}
-      </View>
+      {!isLoaded && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.fallback]}>
+          <SoundRings size={220} />
+          {icon && <ThemedIcon icon={icon} color="accent" size={28} />}
+        </View>
+      )}
       <Image
         source={imageUrl}
         recyclingKey={imageUrl}
         contentFit="cover"
         contentPosition={contentPosition}
         alt=""
+        onLoad={() => setLoadedUrl(imageUrl)}
         style={StyleSheet.absoluteFill}
       />
       {children}
@@ -28,6 +35,6 @@ export default function CatalogImage({ imageUrl, icon, contentPosition, style, c
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: 'hidden', backgroundColor: colors.header },
-  fallback: { alignItems: 'center', justifyContent: 'center' },
+  frame: { overflow: 'hidden' },
+  fallback: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.header },
 }));
