@@ -154,16 +154,16 @@ test('one of three concurrent buyers gets the last units', async () => {
 });
 
 test('a cart whose order is pending cannot be ordered again', async () => {
-  await setGatewayMode('money', 'defer');
+  setGatewayMode('money', 'defer');
   const { user, product } = await createOrder({ cartId: 'cart-1' });
 
   await assertRefused(callPlaceOrder(user, product, { cartId: 'cart-1' }), 'CART_ALREADY_ORDERED');
 });
 
 test('a cart whose payment failed can be ordered again', async () => {
-  await setGatewayMode('money', 'decline');
+  setGatewayMode('money', 'decline');
   const { user, product } = await createOrder({ cartId: 'cart-1' });
-  await setGatewayMode('money', 'approve');
+  setGatewayMode('money', 'approve');
 
   const transaction = await callPlaceOrder(user, product, { cartId: 'cart-1' });
 

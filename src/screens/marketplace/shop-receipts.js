@@ -14,7 +14,7 @@ export default {
       { label: t`Event`, value: localizeText(details.title) },
       { label: t`Tickets`, value: `${details.quantity} × ${localizeText(details.tierName)}` },
     ],
-    Highlight: TicketsHighlight,
+    PrivateHighlight: TicketsHighlight,
   },
 
   placeOrder: {
@@ -23,7 +23,7 @@ export default {
       { label: describeItemCount(details.items), value: formatXof(details.subtotalXof) },
       { label: t`Delivery`, value: formatDeliveryFee(details.deliveryFeeXof) },
     ],
-    Highlight: OrderHighlight,
+    PrivateHighlight: OrderHighlight,
     Actions: OrderReceiptActions,
   },
 };

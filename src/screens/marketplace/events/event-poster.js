@@ -7,6 +7,8 @@ import StyledText from '../../../components/ui/styled-text';
 import { SPACE } from '../../../constants/design-tokens';
 import { localizeText } from '../../../utils/format-values';
 
+const LONG_TITLE_LENGTH = 30;
+
 /** The artwork of an event or a ticket, with its title between an optional `badge` and `caption`. */
 export default function EventPoster({
   event,
@@ -16,13 +18,17 @@ export default function EventPoster({
   style,
   children,
 }) {
+  const title = localizeText(event.title);
   return (
-    <CatalogImage imageUrl={event.imageUrl} contentPosition="right" style={style}>
+    <CatalogImage imageUrl={event.imageUrl} contentPosition="left" style={style}>
       {children}
       <FlexBox align="flex-start" gap="xs" style={styles.text}>
         {badge && <StatusPill tone="warning" label={badge} />}
-        <StyledText variant={titleVariant} color="onHeader">
-          {localizeText(event.title)}
+        <StyledText
+          variant={title.length > LONG_TITLE_LENGTH ? 'title' : titleVariant}
+          color="onHeader"
+        >
+          {title}
         </StyledText>
         {caption && (
           <StyledText variant="small" color="onHeader">

@@ -5,7 +5,6 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getEventQuery } from '../../../api/queries/shop';
-import ChoicePills from '../../../components/ui/choice-pills';
 import FlexBox from '../../../components/ui/flex-box';
 import IconButton from '../../../components/ui/icon-button';
 import NoticeBanner from '../../../components/ui/notice-banner';
@@ -17,6 +16,7 @@ import { useAction } from '../../../hooks/use-action';
 import { useQuery } from '../../../hooks/use-query';
 import { useRuntime } from '../../../hooks/use-runtime';
 import TicketCard from './ticket-card';
+import TicketPager from './ticket-pager';
 
 /** Shows the `tickets` of one purchase, one at a time, starting with the first valid one. */
 export default function TicketViewer({ tickets }) {
@@ -33,15 +33,19 @@ export default function TicketViewer({ tickets }) {
   const { startsAt, venue } = useQuery(getEventQuery(ticket.eventId)).data ?? ticket;
   const isRescheduled = startsAt !== ticket.startsAt || venue !== ticket.venue;
 
-  const options = tickets.map(({ id, sequenceNumber }) => ({
-    value: id,
-    label: t`Ticket ${sequenceNumber}`,
-  }));
+  const pager = tickets.length > 1 && (
+    <TicketPager tickets={tickets} ticket={ticket} onSelect={setTicketId} />
+  );
   const shareButton = isValid && (
     <IconButton icon={Share2} color="onHeader" label={t`Share the ticket`} onPress={sharing.run} />
   );
   return (
-    <ScreenLayout background="header" title={t`My ticket`} headerAction={shareButton}>
+    <ScreenLayout
+      background="header"
+      title={t`My ticket`}
+      headerAction={shareButton}
+      footer={pager}
+    >
       <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <SoundRings style={styles.rings} />
       </View>
@@ -54,9 +58,6 @@ export default function TicketViewer({ tickets }) {
         </NoticeBanner>
       )}
       <TicketCard ref={cardRef} ticket={{ ...ticket, startsAt, venue }} />
-      {options.length > 1 && (
-        <ChoicePills isCentered options={options} value={ticketId} onChange={setTicketId} />
-      )}
       {isValid && (
         <FlexBox isRow gap="sm" justify="center">
           <ThemedIcon icon={WifiOff} color="onHeaderSecondary" size={16} />

@@ -8,6 +8,7 @@ import { formatMobileNumber } from '@tama/functions/domain/mobile-number';
 import { getSubtotalXof } from '@tama/functions/domain/store';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { DELIVERY_ADDRESS_ENTRY } from '../../../api/queries/shop';
 import FormTextField from '../../../components/form-text-field';
@@ -69,12 +70,7 @@ export default function AddressScreen({ navigation }) {
         returnKeyType="done"
         maxLength={MAX_LANDMARK_LENGTH}
         validate={createValidator('landmark', t`Describe in a few words how to find you.`)}
-        style={{
-          minHeight: 76,
-          paddingVertical: SPACE.md,
-          paddingTop: SPACE.md,
-          verticalAlign: 'top',
-        }}
+        style={styles.landmarkInput}
       />
       <MobileNumberField
         control={control}
@@ -85,3 +81,12 @@ export default function AddressScreen({ navigation }) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  landmarkInput: {
+    minHeight: 76,
+    paddingVertical: SPACE.md,
+    paddingRight: SPACE.md,
+    textAlignVertical: 'top',
+  },
+});

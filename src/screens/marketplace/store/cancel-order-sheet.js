@@ -24,7 +24,7 @@ export default function CancelOrderSheet({ order, onClose }) {
       <ErrorNotice error={cancellation.error} />
       <ActionButton
         variant="danger"
-        label={t`Yes, cancel it`}
+        label={t`Yes, cancel the order`}
         isDisabled={!isOnline}
         isLoading={cancellation.isRunning}
         onPress={cancellation.run}

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import PackageX from 'lucide-react-native/icons/package-x';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
 
 import QueryContent from '../../../components/query-content';
@@ -10,8 +11,8 @@ import ListRow from '../../../components/ui/list-row';
 import NoticeBanner from '../../../components/ui/notice-banner';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import StateMessage from '../../../components/ui/state-message';
-import StyledText from '../../../components/ui/styled-text';
 import SurfaceCard from '../../../components/ui/surface-card';
+import ThemedIcon from '../../../components/ui/themed-icon';
 import { useLookup } from '../../../hooks/use-lookup';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { formatXof, localizeText } from '../../../utils/format-values';
@@ -89,7 +90,7 @@ export default function OrderQuote({ cart, address }) {
           <AddressRow
             address={address}
             label={t`Change the address: ${commune}, ${neighborhood}`}
-            trailing={<StyledText variant="smallStrong" color="primary">{t`Edit`}</StyledText>}
+            trailing={<ThemedIcon icon={Pencil} size={18} />}
             onPress={() => navigation.navigate('DeliveryAddress')}
           />
           <ListRow

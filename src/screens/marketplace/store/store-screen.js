@@ -10,6 +10,7 @@ import QueryList from '../../../components/query-list';
 import ChoicePills from '../../../components/ui/choice-pills';
 import IconButton from '../../../components/ui/icon-button';
 import ScreenLayout from '../../../components/ui/screen-layout';
+import StyledText from '../../../components/ui/styled-text';
 import { SPACE } from '../../../constants/design-tokens';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
 import { useQuery } from '../../../hooks/use-query';
@@ -25,11 +26,18 @@ function OfferRow() {
   const offers = useQuery(getOffersQuery()).data?.filter(({ stock }) => stock > 0);
   if (!offers?.length) return null;
   return (
-    <CardRow>
-      {offers.map((product) => (
-        <OfferBanner key={product.id} product={product} />
-      ))}
-    </CardRow>
+    <>
+      <CardRow>
+        {offers.map((product) => (
+          <OfferBanner key={product.id} product={product} />
+        ))}
+      </CardRow>
+      <StyledText
+        variant="title"
+        role="heading"
+        style={styles.gridTitle}
+      >{t`All products`}</StyledText>
+    </>
   );
 }
 
@@ -89,6 +97,7 @@ export default function StoreScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  gridTitle: { marginTop: SPACE.xs },
   leftCard: { marginRight: SPACE.md / 2, marginBottom: SPACE.lg },
   rightCard: { marginLeft: SPACE.md / 2, marginBottom: SPACE.lg },
 });

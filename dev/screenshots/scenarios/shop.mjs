@@ -1,0 +1,232 @@
+const LONG_TITLE = 'Grand Festival International des Musiques Urbaines d’Abidjan';
+
+async function openMarketplace({ launchApp, openTab }, options) {
+  const page = await launchApp(options);
+  await openTab(options.language === 'en' ? 'Marketplace' : 'Marché');
+  return page;
+}
+
+function scrollToText(page, text) {
+  const element = page.getByText(text).filter({ visible: true }).last();
+  return element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
+}
+
+async function addToCart({ pressButton }, productName) {
+  await pressButton(new RegExp(`^${productName}`));
+  await pressButton('Ajouter au panier');
+  await pressButton('Retour');
+}
+
+async function enterAddress({ pressButton, typeText }) {
+  await pressButton(/^Commune/);
+  await pressButton(/^Cocody/, 'radio');
+  await typeText('Quartier', 'Riviera Palmeraie');
+  await typeText('Point de repère', 'Portail bleu, en face de la pharmacie du rond-point');
+}
+
+export async function captureBrowsing(driver) {
+  const { pressButton, saveScreenshot, users, waitForText } = driver;
+  const page = await openMarketplace(driver, { user: users.awa });
+  await waitForText('Mes billets · 2');
+  await saveScreenshot('tab');
+  await scrollToText(page, 'Offres du moment');
+  await saveScreenshot('tab-offers');
+  await pressButton('Événements');
+  await waitForText('Espace Wôyô');
+  await saveScreenshot('events');
+  await pressButton('Retour');
+  await pressButton('Boutique');
+  await waitForText('Offre exclusive');
+  await saveScreenshot('store');
+  await pressButton(/^Kora X5/);
+  await saveScreenshot('product');
+  await pressButton('Retour');
+  await pressButton('Tablettes');
+  await waitForText('Rupture de stock');
+  await saveScreenshot('store-category');
+  await pressButton(/Rupture de stock$/);
+  await saveScreenshot('product-out-of-stock');
+}
+
+export async function captureDarkEnglish(driver) {
+  const { pressButton, saveScreenshot, setConnected, users, waitForText } = driver;
+  await openMarketplace(driver, { user: users.awa, isDark: true, language: 'en' });
+  await waitForText('My tickets · 2');
+  await saveScreenshot('dark-tab');
+  await pressButton('Store');
+  await waitForText('Exclusive offer');
+  await saveScreenshot('dark-store');
+  await pressButton('My orders');
+  await pressButton(/On its way$/);
+  await saveScreenshot('dark-order-shipped');
+  for (let step = 0; step < 3; step += 1) await pressButton('Back');
+  await setConnected(false);
+  await saveScreenshot('dark-tab-offline');
+  await pressButton(/^Festival des Lagunes/);
+  await saveScreenshot('dark-event-offline');
+  await pressButton('Back');
+  await pressButton(/^My tickets/);
+  await pressButton(/Valid$/);
+  await saveScreenshot('dark-ticket-offline');
+}
+
+export async function captureEmptyStates(driver) {
+  const { actions, pressButton, saveScreenshot, setConnected, waitForText } = driver;
+  await openMarketplace(driver, { user: await actions.createUser({}) });
+  await pressButton('Mes billets');
+  await waitForText('Aucun billet');
+  await saveScreenshot('tickets-empty');
+  await pressButton('Retour');
+  await pressButton('Mes commandes');
+  await waitForText('Aucune commande');
+  await saveScreenshot('orders-empty');
+  await pressButton('Découvrir la boutique');
+  await pressButton(/^Panier/);
+  await saveScreenshot('cart-empty');
+  await pressButton('Retour');
+  await setConnected(false);
+  await pressButton('Smartphones');
+  await saveScreenshot('store-offline');
+}
+
+export async function captureLoadingAndErrors(driver) {
+  const { actions, launchApp, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
+  const page = await launchApp({ user: users.koffi });
+  await page.route('**/google.firestore.v1.Firestore/**', () => {});
+  await openTab('Marché');
+  await saveScreenshot('tab-loading');
+  await pressButton('Boutique');
+  await saveScreenshot('store-loading');
+
+  await actions.setReadsDenied({ isDenied: true });
+  try {
+    await openMarketplace(driver, { user: users.koffi });
+    await pressButton('Événements');
+    await waitForText('Chargement impossible');
+    await saveScreenshot('events-error');
+  } finally {
+    await actions.setReadsDenied({ isDenied: false });
+  }
+}
+
+export async function captureOrder(driver) {
+  const { actions, enterPin, pressButton, saveScreenshot, waitForText } = driver;
+  const user = await actions.createUser({ walletXof: 90_000 });
+  const page = await openMarketplace(driver, { user });
+  await pressButton('Boutique');
+  await addToCart(driver, 'Écouteurs Balafon');
+  await addToCart(driver, 'Box Fibre Wi-Fi 6');
+  await pressButton(/^Panier/);
+  await pressButton(/^Un de plus.*Balafon/);
+  await saveScreenshot('cart');
+  await pressButton('Commander');
+  await pressButton('Livrer à cette adresse');
+  await saveScreenshot('address-errors');
+  await pressButton(/^Commune/);
+  await saveScreenshot('address-communes');
+  await pressButton('Fermer');
+  await enterAddress(driver);
+  await saveScreenshot('address');
+  await actions.setDocument({ path: 'products/balafon-air', data: { offerPriceXof: 12_000 } });
+  await pressButton('Livrer à cette adresse');
+  await waitForText('Sous-total');
+  await saveScreenshot('order-review');
+  await actions.setGatewayMode({ gateway: 'money', mode: 'defer' });
+  await pressButton(/^Payer/);
+  await saveScreenshot('order-payment-sheet');
+  await enterPin(user.pin);
+  await pressButton('Retour à l’accueil');
+  await pressButton('Boutique');
+  await pressButton(/^Panier/);
+  await waitForText('Voir le paiement');
+  await saveScreenshot('cart-pending');
+  await pressButton('Voir le paiement');
+  const [{ id }] = await actions.listUserDocuments({ collection: 'orders', userId: user.id });
+  await actions.resolvePayment({ correlationId: id });
+  await waitForText('Commande confirmée');
+  await saveScreenshot('order-receipt');
+  await pressButton(/^Suivre ma commande/);
+  await waitForText('En préparation');
+  await saveScreenshot('order');
+  await scrollToText(page, 'Sous-total');
+  await saveScreenshot('order-actions');
+  await pressButton('Annuler la commande');
+  await saveScreenshot('order-cancel');
+  await pressButton('Oui, annuler la commande');
+  await waitForText('Commande annulée');
+  await scrollToText(page, /^Annulée$/);
+  await saveScreenshot('order-cancelled');
+}
+
+export async function captureOrders(driver) {
+  await openMarketplace(driver, { user: driver.users.awa });
+  await driver.pressButton('Mes commandes');
+  await driver.waitForText('Livrée');
+  await driver.saveScreenshot('orders');
+}
+
+export async function captureTicketPurchase(driver) {
+  const { actions, enterPin, pressButton, saveScreenshot, waitForText } = driver;
+  const user = await actions.createUser({ walletXof: 50_000 });
+  const refunded = await actions.buyTickets({ userId: user.id, eventId: 'nuit-du-zouglou' });
+  await actions.refundTickets({ ticketId: refunded.reference });
+  await openMarketplace(driver, { user });
+  await pressButton(/^Festival des Lagunes/);
+  await saveScreenshot('event');
+  await pressButton(/^Un de plus/);
+  await pressButton(/^Acheter/);
+  await saveScreenshot('ticket-payment-sheet');
+  await enterPin(user.pin);
+  await waitForText('Vos 2 billets sont prêts');
+  await saveScreenshot('ticket-receipt');
+  await pressButton(/^Voir mes billets/);
+  await saveScreenshot('ticket');
+  const tickets = await actions.listUserDocuments({ collection: 'tickets', userId: user.id });
+  await actions.scanTicket({ ticketId: tickets.find(({ state }) => state === 'valid').id });
+  await waitForText('Billet déjà scanné');
+  await saveScreenshot('ticket-used');
+  await pressButton('Retour');
+  await pressButton('Terminé');
+  await pressButton(/^Mes billets/);
+  await waitForText('Remboursé');
+  await saveScreenshot('tickets');
+  await pressButton('Retour');
+  await pressButton('Événements');
+  await pressButton('Concerts');
+  await pressButton(/Épuisé$/);
+  await saveScreenshot('event-sold-out');
+}
+
+export async function captureWidth320(driver) {
+  const { actions, pressButton, saveScreenshot, users, waitForText } = driver;
+  const title = { fr: LONG_TITLE, en: LONG_TITLE };
+  await actions.setDocument({ path: 'events/festival-des-lagunes', data: { title } });
+  await openMarketplace(driver, { user: users.awa, width: 320, height: 640 });
+  await waitForText(LONG_TITLE);
+  await saveScreenshot('narrow-tab');
+  await pressButton(/^Grand Festival/);
+  await pressButton(/^VIP/, 'radio');
+  for (let step = 0; step < 5; step += 1) await pressButton(/^Un de plus/);
+  await saveScreenshot('narrow-event');
+  await pressButton('Retour');
+  await pressButton(/^Mes billets/);
+  await pressButton(/Valide$/);
+  await saveScreenshot('narrow-ticket');
+  await pressButton('Retour');
+  await pressButton('Retour');
+  await pressButton('Boutique');
+  await waitForText('Offre exclusive');
+  await saveScreenshot('narrow-store');
+  await addToCart(driver, 'Écouteurs Balafon');
+  await pressButton(/^Kora X5/);
+  await pressButton('Ajouter au panier');
+  for (let step = 0; step < 4; step += 1) await pressButton(/^Un de plus/);
+  await saveScreenshot('narrow-product');
+  await pressButton('Voir mon panier');
+  await saveScreenshot('narrow-cart');
+  await pressButton('Commander');
+  await enterAddress(driver);
+  await pressButton('Livrer à cette adresse');
+  await waitForText('Sous-total');
+  await saveScreenshot('narrow-order-review');
+}
