@@ -14,6 +14,6 @@ function toMarkup(value) {
  * A template tag that escapes every value, except other fragments and arrays of them. Returns a
  * fragment, whose `markup` is the HTML text.
  */
-export function html(strings, ...values) {
+export function buildHtml(strings, ...values) {
   return new HtmlFragment(String.raw({ raw: strings }, ...values.map(toMarkup)));
 }

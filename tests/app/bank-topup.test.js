@@ -78,6 +78,16 @@ describe('outcomes', () => {
     expect(await screen.findByText('Wallet topped up')).toBeOnTheScreen();
   });
 
+  test('a page that is left open expires', async () => {
+    await startTopup();
+    await findHostedPage();
+
+    await runAction('advanceClock', { minutes: 16 });
+    await runAction('runJobs', { name: 'reconcilePayments' });
+
+    expect(await screen.findByText('The payment was not authorised in time.')).toBeOnTheScreen();
+  });
+
   test('a page that only a later poll returns opens by itself', async () => {
     await runAction('setGatewayMode', { gateway: 'checkout', mode: 'unreachable' });
     await startTopup();

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import RestrictedWebView from '../../src/device/web-view';
 import { classifyUrl } from '../../src/screens/checkout/checkout-session';
 
-jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
   shouldStartLoadWithLockIdentifier() {},
 }));
 

@@ -93,6 +93,21 @@ describe('statement', () => {
     expect(html).toContain('Awa Koné');
   });
 
+  test('signing out deletes the statement file', async () => {
+    const phone = await openHistory(user);
+    await pressButton('Get a statement');
+    await shareStatement(phone, 'CSV');
+    await pressButton('Close');
+    await pressButton('Back');
+
+    await pressButton('Profile');
+    await pressButton('Sign out');
+    await pressButton('Sign out of this phone');
+
+    await screen.findByLabelText('Your mobile number');
+    expect(phone.documentFiles).toEqual([]);
+  });
+
   test('a failed request shares nothing and shows an error', async () => {
     const phone = await openHistory(user);
     await pressButton('Get a statement');

@@ -70,6 +70,24 @@ export async function captureInterruptions(driver) {
   await saveScreenshot('cancelled');
 }
 
+export async function captureResumedPayment(driver) {
+  const { actions, launchApp, openTab, pressButton, saveScreenshot, waitForText } = driver;
+  const page = await launchApp({ user: await actions.createUser({ walletXof: 3000 }) });
+  await openTab(/^Market|^March/);
+  await pressButton(/^Événements/);
+  await pressButton(/Festival des Lagunes/);
+  await pressButton(/^Acheter/);
+  await pressButton(/^(Recharger|Alimenter|Ajouter).*2.000/);
+  await waitForText('Union des Savanes');
+  await saveScreenshot('resume-services');
+  await pressButton(/^Banque Akwaba/);
+  await pressButton(/^Déposer 2/);
+  await pressButton(/^Confirmer/);
+  await page.frameLocator('iframe').locator('[value=approve]').click();
+  await waitForText('Portefeuille alimenté');
+  await saveScreenshot('resume-receipt');
+}
+
 export async function captureSmallDarkScreen(driver) {
   const { pressButton, saveScreenshot, users } = driver;
   const options = { user: users.awa, isDark: true, width: 320, height: 640 };

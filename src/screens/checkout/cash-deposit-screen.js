@@ -5,18 +5,16 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getLatestDepositQuery } from '../../api/queries/checkout';
 import ConnectionNotice from '../../components/connection-notice';
-import FlexBox from '../../components/ui/flex-box';
+import HeroCard from '../../components/ui/hero-card';
 import IconBadge from '../../components/ui/icon-badge';
 import ListRow from '../../components/ui/list-row';
 import NoticeBanner from '../../components/ui/notice-banner';
 import ScreenLayout from '../../components/ui/screen-layout';
-import SoundRings from '../../components/ui/sound-rings';
 import StyledText from '../../components/ui/styled-text';
 import SurfaceCard from '../../components/ui/surface-card';
-import { RADIUS, SPACE } from '../../constants/design-tokens';
+import { SPACE } from '../../constants/design-tokens';
 import { useQuery } from '../../hooks/use-query';
 import { useRuntime, useSession, useUserId } from '../../hooks/use-runtime';
-import { createThemedStyles } from '../../hooks/use-theme-tokens';
 import { resetToScreen } from '../../navigation/reset-to-screen';
 
 function listSteps() {
@@ -47,7 +45,6 @@ function useNewCashDeposit(onDeposit) {
 }
 
 export default function CashDepositScreen({ navigation }) {
-  const styles = useStyles();
   const msisdn = useSession((session) => session.msisdn);
   useNewCashDeposit((transaction) =>
     resetToScreen(navigation, 'Receipt', { transaction, isNew: true }),
@@ -56,8 +53,7 @@ export default function CashDepositScreen({ navigation }) {
   return (
     <ScreenLayout title={t`Deposit cash`}>
       <ConnectionNotice />
-      <FlexBox gap="xs" style={styles.numberCard}>
-        <SoundRings style={styles.rings} />
+      <HeroCard gap="xs" style={{ paddingVertical: SPACE.xl }}>
         <StyledText variant="small" color="onHeaderSecondary">
           {t`Number to give the agent`}
         </StyledText>
@@ -65,13 +61,13 @@ export default function CashDepositScreen({ navigation }) {
           {formatMobileNumber(msisdn)}
         </StyledText>
         <StyledText variant="smallStrong" color="accent">{t`Deposits are free`}</StyledText>
-      </FlexBox>
+      </HeroCard>
       <SurfaceCard isList>
         {listSteps().map((step, index) => (
           <ListRow
             key={step.title}
             {...step}
-            style={styles.step}
+            style={{ paddingVertical: SPACE.md }}
             leading={
               <IconBadge>
                 <StyledText variant="title" color="primary" allowFontScaling={false}>
@@ -88,15 +84,3 @@ export default function CashDepositScreen({ navigation }) {
     </ScreenLayout>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  numberCard: {
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xl,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-    backgroundColor: colors.header,
-  },
-  rings: { top: -110, right: -110 },
-  step: { paddingVertical: SPACE.md },
-}));

@@ -16,19 +16,11 @@ import { getOpenCheckout } from './checkout-session';
 import HostedPage from './hosted-page';
 import { useCheckoutClosing } from './use-checkout-closing';
 
-function HostLabel({ url }) {
+function SecureLabel() {
   return (
-    <FlexBox isRow gap="xs" style={{ maxWidth: '40%', paddingRight: SPACE.sm }}>
+    <FlexBox isRow gap="xs" style={{ paddingRight: SPACE.sm }}>
       <ThemedIcon icon={Lock} color="success" size={14} />
-      <StyledText
-        variant="captionStrong"
-        color="textSecondary"
-        numberOfLines={1}
-        ellipsizeMode="head"
-        style={{ flexShrink: 1 }}
-      >
-        {new URL(url).hostname}
-      </StyledText>
+      <StyledText variant="captionStrong" color="success">{t`Secure`}</StyledText>
     </FlexBox>
   );
 }
@@ -65,7 +57,7 @@ export default function CheckoutScreen({ navigation, route }) {
     <ScreenLayout
       variant="list"
       title={fundingSource === 'card' ? t`Card payment` : t`Bank authorisation`}
-      headerAction={<HostLabel url={checkout.url} />}
+      headerAction={<SecureLabel />}
     >
       {isOpen && !closing.isRunning ? (
         <HostedPage

@@ -13,11 +13,9 @@ import SectionTitle from '../../components/ui/section-title';
 import SkeletonRows from '../../components/ui/skeleton-rows';
 import SurfaceCard from '../../components/ui/surface-card';
 import { SPACE } from '../../constants/design-tokens';
-import { useUser } from '../../hooks/use-account';
 import { useQuery } from '../../hooks/use-query';
 import { useIsOnline } from '../../hooks/use-runtime';
 import { formatXof } from '../../utils/format-values';
-import NoWalletMessage from '../wallet/no-wallet-message';
 import BankLogo from './bank-logo';
 
 function BankList({ banks, onSelect }) {
@@ -32,7 +30,7 @@ function BankList({ banks, onSelect }) {
             key={bank.id}
             leading={<BankLogo bank={bank} />}
             title={bank.name}
-            subtitle={t`No fee · up to ${maximum}`}
+            subtitle={t`Up to ${maximum}`}
             isDisabled={!isOnline}
             onPress={() => onSelect(bank)}
           />
@@ -45,17 +43,7 @@ function BankList({ banks, onSelect }) {
 /** The ways to fund the wallet. Route params: optionally `amountXof`, what a payment is short of. */
 export default function FinancialServicesScreen({ navigation, route }) {
   const amountXof = route.params?.amountXof;
-  const hasWallet = useUser()?.hasWallet !== false;
-  const banksQuery = useQuery(hasWallet ? BANKS_QUERY : null);
-  const title = t`Financial services`;
-
-  if (!hasWallet) {
-    return (
-      <ScreenLayout title={title}>
-        <NoWalletMessage />
-      </ScreenLayout>
-    );
-  }
+  const banksQuery = useQuery(BANKS_QUERY);
   const missing = amountXof && formatXof(amountXof);
   const emptyBanks = {
     icon: Landmark,
@@ -63,7 +51,7 @@ export default function FinancialServicesScreen({ navigation, route }) {
     message: t`You can deposit cash at an agent in the meantime.`,
   };
   return (
-    <ScreenLayout title={title} onRefresh={banksQuery.refresh}>
+    <ScreenLayout title={t`Financial services`} onRefresh={banksQuery.refresh}>
       {banksQuery.data && <ConnectionNotice queries={[banksQuery]} />}
       {missing ? (
         <NoticeBanner title={t`Add ${missing} to finish your payment.`}>
@@ -78,7 +66,7 @@ export default function FinancialServicesScreen({ navigation, route }) {
           onPress={() => navigation.navigate('CashDeposit')}
         />
       </SurfaceCard>
-      <SectionTitle title={t`From my bank`} />
+      <SectionTitle title={t`From my bank, with no fee`} />
       <QueryContent
         isCompact
         query={banksQuery}

@@ -6,14 +6,14 @@ import { DRUM_PATH, STROKES_PATH } from '../../components/ui/brand-mark';
 import { LIGHT_COLORS } from '../../constants/design-tokens';
 import { formatDate, formatDateTime, formatTime } from '../../utils/format-dates';
 import { formatXof } from '../../utils/format-values';
-import { html } from '../../utils/html-template';
+import { buildHtml } from '../../utils/html-template';
 import { listStatementRows } from './statement-rows';
 import { STATEMENT_STYLESHEET } from './statement-stylesheet';
 import { formatMonth, formatSignedXof } from './summary-labels';
 
 function renderHeader({ month }, holder) {
   const { accent, onAccent } = LIGHT_COLORS;
-  return html`<header>
+  return buildHtml`<header>
     <svg width="48" height="48" viewBox="0 0 48 48">
       <rect width="48" height="48" rx="13" fill="${accent}" />
       <path d="${DRUM_PATH}" fill="${onAccent}" />
@@ -40,8 +40,8 @@ function renderTotals({ openingXof, closingXof, movements }) {
   const creditXof = movements.reduce((sum, { amountXof }) => sum + Math.max(0, amountXof), 0);
   const debitXof = movements.reduce((sum, { amountXof }) => sum + Math.min(0, amountXof), 0);
   const renderTotal = (label, value) =>
-    html`<div><small>${label}</small><strong>${value}</strong></div>`;
-  return html`<section class="totals">
+    buildHtml`<div><small>${label}</small><strong>${value}</strong></div>`;
+  return buildHtml`<section class="totals">
     ${renderTotal(t`Opening balance`, formatXof(openingXof))}
     ${renderTotal(t`Total credited`, formatSignedXof(creditXof))}
     ${renderTotal(t`Total debited`, formatSignedXof(debitXof))}
@@ -52,7 +52,7 @@ function renderTotals({ openingXof, closingXof, movements }) {
 function renderMovementRow({ postedAt, name, description, reference, ...amounts }) {
   const { amountXof, feeXof, balanceXof } = amounts;
   const fee = formatXof(feeXof);
-  return html`<tr>
+  return buildHtml`<tr>
     <td class="nowrap">${formatDate(postedAt)}<small>${formatTime(postedAt)}</small></td>
     <td class="name">
       <strong>${name || description}</strong><small>${name && description}</small>
@@ -67,7 +67,7 @@ function renderMovementRow({ postedAt, name, description, reference, ...amounts 
 }
 
 function renderBalanceRow(label, balanceXof) {
-  return html`<tr class="balance">
+  return buildHtml`<tr class="balance">
     <td colspan="4">${label}</td>
     <td class="amount">${formatXof(balanceXof)}</td>
   </tr>`;
@@ -75,10 +75,10 @@ function renderBalanceRow(label, balanceXof) {
 
 function renderTable(statement) {
   const rows = listStatementRows(statement);
-  const emptyRow = html`<tr>
+  const emptyRow = buildHtml`<tr>
     <td colspan="5" class="empty">${t`Nothing this month`}</td>
   </tr>`;
-  return html`<table>
+  return buildHtml`<table>
     <thead>
       <tr>
         <th>${t`Date`}</th>
@@ -99,7 +99,7 @@ function renderTable(statement) {
 /** Returns the printable page of `statement` in the active language. `holder` is `{ name, msisdn }`. */
 export function createStatementHtml(statement, { holder, issuedAt }) {
   const issueTime = formatDateTime(issuedAt);
-  return html`<!doctype html>
+  return buildHtml`<!doctype html>
     <html lang="${i18n.locale}">
       <head>
         <meta charset="utf-8" />

@@ -1,11 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { StyleSheet } from 'react-native';
 
 import FlexBox from '../../components/ui/flex-box';
-import SoundRings from '../../components/ui/sound-rings';
+import HeroCard from '../../components/ui/hero-card';
 import StyledText from '../../components/ui/styled-text';
-import { RADIUS, SPACE } from '../../constants/design-tokens';
-import { useThemeTokens } from '../../hooks/use-theme-tokens';
 import { formatXof } from '../../utils/format-values';
 
 /** Returns the three totals of `summary`, each `{ label, value, color }`. */
@@ -19,12 +16,10 @@ export function listSummaryTotals({ moneyInXof, moneyOutXof, feesXof }) {
 
 /** A navy card with `children` above the month's money in, money out and fees. */
 export default function SummaryCard({ summary, children }) {
-  const { colors } = useThemeTokens();
   return (
-    <FlexBox gap="md" style={[styles.card, { backgroundColor: colors.header }]}>
-      <SoundRings style={styles.rings} />
+    <HeroCard>
       {children}
-      <FlexBox isRow gap="sm" justify="space-between" style={styles.totals}>
+      <FlexBox isRow gap="sm" justify="space-between" style={{ flexWrap: 'wrap' }}>
         {listSummaryTotals(summary).map(({ label, value, color }) => (
           <FlexBox key={label} accessible aria-label={`${label}: ${value}`}>
             <StyledText variant="small" color="onHeaderSecondary">
@@ -36,12 +31,6 @@ export default function SummaryCard({ summary, children }) {
           </FlexBox>
         ))}
       </FlexBox>
-    </FlexBox>
+    </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: SPACE.lg, borderRadius: RADIUS.card, overflow: 'hidden' },
-  rings: { top: -110, right: -110 },
-  totals: { flexWrap: 'wrap' },
-});

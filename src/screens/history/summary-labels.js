@@ -5,7 +5,7 @@ import { formatInstant } from '../../utils/format-dates';
 import { formatXof } from '../../utils/format-values';
 
 const CATEGORY_LABELS = {
-  send: () => t({ message: 'Transfers', context: 'history' }),
+  send: () => t({ message: 'Transfers', context: 'summary' }),
   merchant: () => t`Payments`,
   bill: () => t`Bills`,
   airtime: () => t`Airtime`,
