@@ -52,6 +52,8 @@ export async function startBackend({
     console: createServer(),
     functions: createServer(),
   };
+  // A client whose event loop is busy can reuse a connection that an idle timeout has just closed.
+  for (const server of Object.values(servers)) server.keepAliveTimeout = 120_000;
   const smsServer = createSmsServer({
     isUnreachable: () => simulator.modes.sms !== 'approve',
     onSms(sms) {
