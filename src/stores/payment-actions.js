@@ -17,10 +17,11 @@ function isSamePayment(first, second) {
  * - `callable` and `payload`: the request, without the fields that the pipeline adds.
  * - `kind`, `amountXof`, `feeXof` and, for data, `dataMb`: what the user confirms.
  * - `details`, optional: a `pass`, or a bill's `category` or `service`, which selects the icon.
+ * - `counterpartyMsisdn`: the person who is paid, if `payload` has no `recipientMsisdn`.
  * - `fundingSources`: the choices, the first being the default. A resumed payment also has its
  *   selected `fundingSource`.
- * - `review`: the text of the sheet, `{ title, name, subtitle?, isPerson?, amountLabel?, feeLabel?,
- *   totalLabel?, rows?: [{ label, value }], warnings?: [text] }`.
+ * - `review`: the text of the sheet, `{ title, name, subtitle?, isPerson?, isFirstTime?,
+ *   amountLabel?, feeLabel?, totalLabel?, rows?: [{ label, value }], warnings?: [text] }`.
  */
 export function createPaymentActions(dependencies) {
   const { api, cache, clock, device, durations, session, sessionStore, statusStore } = dependencies;
@@ -53,6 +54,7 @@ export function createPaymentActions(dependencies) {
   }
 
   return {
+    listIntents,
     storeTransaction,
 
     /**

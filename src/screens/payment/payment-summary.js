@@ -14,11 +14,13 @@ import {
   getFundingLabel,
   getTransactionIcon,
 } from '../../utils/transaction-labels';
+import RecipientMark from '../send/recipient-mark';
+import DuplicateWarning from './duplicate-warning';
 
 /** What the user is about to pay, and the choice of funding source if there is one. */
 export default function PaymentSummary({ payment, onSelectFundingSource }) {
   const { amountXof, feeXof, fundingSource, fundingSources, review } = payment;
-  const { name, subtitle, isPerson, rows = [], warnings = [] } = review;
+  const { name, subtitle, isPerson, isFirstTime, rows = [], warnings = [] } = review;
   return (
     <>
       <ListRow
@@ -31,8 +33,10 @@ export default function PaymentSummary({ payment, onSelectFundingSource }) {
         }
         title={name}
         subtitle={subtitle}
+        trailing={isFirstTime && <RecipientMark isFirstTime />}
         style={{ minHeight: 0, paddingVertical: 0 }}
       />
+      <DuplicateWarning payment={payment} />
       {warnings.map((warning) => (
         <NoticeBanner key={warning} tone="warning">
           {warning}
