@@ -63,7 +63,12 @@ function RecipientRows({ recipients, onSelect }) {
  * A whole screen that picks a person: typed, from the address book, a favourite or a recent one.
  * It calls `onSelect({ name, msisdn })`; `name` can be null, and is not the registered name.
  */
-export default function RecipientPicker({ title, onSelect, children }) {
+export default function RecipientPicker({
+  title,
+  emptyTitle = t`Who is it for?`,
+  onSelect,
+  children,
+}) {
   const navigation = useNavigation();
   const favorites = useSavedContacts().data ?? [];
   const recents = useRecentRecipients();
@@ -127,7 +132,7 @@ export default function RecipientPicker({ title, onSelect, children }) {
         <StateMessage
           isCompact
           icon={UsersRound}
-          title={isSearching ? t`No match yet` : t`Who is it for?`}
+          title={isSearching ? t`No match yet` : emptyTitle}
           message={t`Type the 10 digits of the number, or choose from your contacts.`}
           action={{ label: t`Choose a contact`, onPress: openAddressBook }}
         />
