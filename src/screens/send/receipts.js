@@ -1,12 +1,20 @@
 import { t } from '@lingui/core/macro';
 
 import { getCounterpartyName } from '../../utils/transaction-labels';
+import ReturnOffer from '../requests/return-offer';
+
+function getSendTitle(transaction) {
+  const name = getCounterpartyName(transaction);
+  return transaction.direction === 'in' ? t`Received from ${name}` : t`Sent to ${name}`;
+}
 
 export default {
-  transfer: {
+  transfer: { getTitle: getSendTitle, Actions: ReturnOffer },
+  payMoneyRequest: { getTitle: getSendTitle },
+  returnPayment: {
     getTitle(transaction) {
       const name = getCounterpartyName(transaction);
-      return transaction.direction === 'in' ? t`Received from ${name}` : t`Sent to ${name}`;
+      return t`Returned to ${name}`;
     },
   },
 };
