@@ -36,7 +36,7 @@ export default function InboxScreen({ navigation }) {
       action: { label: t`See all`, variant: 'secondary', onPress: () => setFilter('all') },
     },
   };
-  const markAllButton = hasUnread && (
+  const markAllButton = (hasUnread || markAll.isRunning) && (
     <ActionButton
       variant="link"
       icon={CheckCheck}

@@ -6,9 +6,10 @@ import Truck from 'lucide-react-native/icons/truck';
 import Tv from 'lucide-react-native/icons/tv';
 import Wifi from 'lucide-react-native/icons/wifi';
 
-import { formatDate, formatTime } from '../../utils/format-dates';
+import { formatInstant, formatTime } from '../../utils/format-dates';
 import { formatXof, localizeText } from '../../utils/format-values';
 
+const formatDayAndMonth = (timeMs) => formatInstant(timeMs, 'd MMMM');
 const getOrderRoute = ({ subjectId }) => ['Order', { orderId: subjectId }];
 
 // The text gives the date, because an item can be read days after it was written.
@@ -17,7 +18,7 @@ function createLoanItem({ icon, tone, getTitle }) {
     getRoute: () => ['Loan'],
     describeParams({ amountXof, dueAt }) {
       const amount = formatXof(amountXof);
-      const date = formatDate(dueAt);
+      const date = formatDayAndMonth(dueAt);
       return { icon, tone, title: getTitle(), text: t`${amount} to repay by ${date}.` };
     },
   };
@@ -44,7 +45,7 @@ export const SERVICE_ITEMS = {
     getRoute: ({ params }) => ['Passes', { passId: params.passId }],
     describeParams(params) {
       const name = localizeText(params.name);
-      const date = formatDate(params.endAt);
+      const date = formatDayAndMonth(params.endAt);
       const time = formatTime(params.endAt);
       const text = t`${name} ends on ${date} at ${time}.`;
       return { icon: Wifi, tone: 'warning', title: t`Your pass ends soon`, text };
@@ -53,7 +54,7 @@ export const SERVICE_ITEMS = {
   order_shipped: {
     getRoute: getOrderRoute,
     describeParams({ reference, expectedDeliveryAt }) {
-      const date = formatDate(expectedDeliveryAt);
+      const date = formatDayAndMonth(expectedDeliveryAt);
       const text = t`Order ${reference} should arrive by ${date}.`;
       return { icon: Truck, tone: 'primary', title: t`Order on its way`, text };
     },
@@ -69,7 +70,7 @@ export const SERVICE_ITEMS = {
     getRoute: () => ['Tv'],
     describeParams({ planName, renewsAt }) {
       const name = localizeText(planName);
-      const date = formatDate(renewsAt);
+      const date = formatDayAndMonth(renewsAt);
       const text = t`${name} ended on ${date}. Renew it to keep watching.`;
       return { icon: Tv, tone: 'warning', title: t`TV subscription ended`, text };
     },

@@ -25,9 +25,9 @@ export function useInbox(filter) {
 
   const markAll = useAction(async () => {
     const unreadQuery = getInboxQuery(userId, 'unread');
-    let page;
+    let page = [];
     do {
-      page = await api.fetchQuery(unreadQuery);
+      page = await api.fetchQuery({ ...unreadQuery, after: page.at(-1) });
       await Promise.all(page.map(storeReadState));
     } while (page.length === unreadQuery.limit);
     cache.setData(unreadMarkQuery, []);

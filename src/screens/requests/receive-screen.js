@@ -6,19 +6,24 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import ActionButton from '../../components/ui/action-button';
 import FlexBox from '../../components/ui/flex-box';
 import IconButton from '../../components/ui/icon-button';
 import NoticeBanner from '../../components/ui/notice-banner';
 import ScreenLayout from '../../components/ui/screen-layout';
+import SoundRings from '../../components/ui/sound-rings';
 import StyledText from '../../components/ui/styled-text';
 import ThemedIcon from '../../components/ui/themed-icon';
+import { SPACE } from '../../constants/design-tokens';
 import { useUser } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
 import CodeAmountSheet from './code-amount-sheet';
 import PersonalCodeCard from './personal-code-card';
+
+const RING_SIZE = 500;
 
 /** The personal code, drawn from the cached User, and the way to money requests. */
 export default function ReceiveScreen({ navigation }) {
@@ -48,7 +53,7 @@ export default function ReceiveScreen({ navigation }) {
           label={t`Amount`}
           accessibilityLabel={amountXof ? t`Change the amount` : t`Add an amount`}
           onPress={() => setIsEditingAmount(true)}
-          style={{ flex: 1 }}
+          style={styles.halfButton}
         />
         <ActionButton
           isCompact
@@ -56,7 +61,7 @@ export default function ReceiveScreen({ navigation }) {
           icon={ListChecks}
           label={t`My requests`}
           onPress={() => navigation.navigate('MoneyRequests')}
-          style={{ flex: 1 }}
+          style={styles.halfButton}
         />
       </FlexBox>
       <ActionButton
@@ -73,7 +78,8 @@ export default function ReceiveScreen({ navigation }) {
       {sharing.error && (
         <NoticeBanner tone="error">{t`The code could not be shared. Try again.`}</NoticeBanner>
       )}
-      <FlexBox gap="lg" justify="center" style={{ flexGrow: 1 }}>
+      <FlexBox gap="lg" justify="center" style={styles.stage}>
+        <SoundRings size={RING_SIZE} style={styles.rings} />
         {user && <PersonalCodeCard ref={cardRef} user={user} amountXof={amountXof} />}
         <FlexBox isRow gap="sm" justify="center">
           <ThemedIcon icon={WifiOff} color="onHeaderSecondary" size={16} />
@@ -92,3 +98,14 @@ export default function ReceiveScreen({ navigation }) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    marginHorizontal: -SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    overflow: 'hidden',
+  },
+  rings: { top: '50%', left: '50%', marginTop: -RING_SIZE / 2, marginLeft: -RING_SIZE / 2 },
+  halfButton: { flex: 1 },
+});

@@ -1,5 +1,3 @@
-import { t } from '@lingui/core/macro';
-
 import InboxScreen from '../inbox/inbox-screen';
 import ReceiveScreen from '../requests/receive-screen';
 import RequestAmountScreen from '../requests/request-amount-screen';
@@ -7,17 +5,17 @@ import RequestListScreen from '../requests/request-list-screen';
 import RequestPayerScreen from '../requests/request-payer-screen';
 import RequestScreen from '../requests/request-screen';
 import SearchScreen from '../search/search-screen';
+import { requireWallet } from '../wallet/require-wallet';
 import RecipientScreen from './recipient-screen';
-import { requireWallet } from './require-wallet';
 import SendAmountScreen from './send-amount-screen';
 
 export default {
-  Send: requireWallet(RecipientScreen, () => t`Send money`),
-  SendAmount: requireWallet(SendAmountScreen, () => t`Send money`),
-  Receive: requireWallet(ReceiveScreen, () => t`Receive`),
-  RequestPayer: requireWallet(RequestPayerScreen, () => t`Request money`),
+  Send: requireWallet(RecipientScreen),
+  SendAmount: requireWallet(SendAmountScreen),
+  Receive: requireWallet(ReceiveScreen),
+  RequestPayer: requireWallet(RequestPayerScreen),
   RequestAmount: RequestAmountScreen,
-  MoneyRequests: requireWallet(RequestListScreen, () => t`My requests`),
+  MoneyRequests: requireWallet(RequestListScreen),
   MoneyRequest: RequestScreen,
   Inbox: InboxScreen,
   Search: SearchScreen,
