@@ -38,7 +38,7 @@ export default function ArtworkHero({ imageUrl, icon }) {
           icon={ChevronLeft}
           label={t`Back`}
           color="onHeader"
-          background="scrim"
+          background="header"
           onPress={navigation.goBack}
         />
       </View>

@@ -3,6 +3,7 @@ import EcardsScreen from './ecards/ecards-screen';
 import MyCodesScreen from './ecards/my-codes-screen';
 import ArticleScreen from './lifestyle/article-screen';
 import LifestyleScreen from './lifestyle/lifestyle-screen';
+import OpenedArticlesScreen from './lifestyle/opened-articles-screen';
 import ScoresScreen from './scores/scores-screen';
 import TvPlanScreen from './tv/tv-plan-screen';
 import TvScreen from './tv/tv-screen';
@@ -13,6 +14,7 @@ export default {
   Ecards: EcardsScreen,
   Lifestyle: LifestyleScreen,
   MyCodes: MyCodesScreen,
+  OpenedArticles: OpenedArticlesScreen,
   Scores: ScoresScreen,
   Tv: TvScreen,
   TvPlan: TvPlanScreen,

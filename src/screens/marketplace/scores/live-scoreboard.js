@@ -48,7 +48,7 @@ export default function LiveScoreboard({ match }) {
 
 const useStyles = createThemedStyles((colors) => ({
   board: {
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xl,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
