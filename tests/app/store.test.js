@@ -86,7 +86,7 @@ describe('the cart', () => {
     expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
   });
 
-  test('and the address survive a restart', async () => {
+  test('survives a restart, with the address', async () => {
     const { restartApp } = await openMarketplace();
     await fillCart();
     await openReview();
@@ -97,6 +97,21 @@ describe('the cart', () => {
 
     expect(await screen.findByText('Cocody, Angré')).toBeOnTheScreen();
     expect(screen.getByLabelText('Total: 13,000 F')).toBeOnTheScreen();
+  });
+
+  test('is deleted at sign-out, with the address', async () => {
+    const { phone } = await openMarketplace();
+    await fillCart();
+    await openReview();
+    await screen.findByText('Cocody, Angré');
+    for (let step = 0; step < 3; step += 1) await pressButton('Back');
+
+    await pressButton('Profile');
+    await pressButton('Sign out');
+    await pressButton('Sign out of this phone');
+
+    await screen.findByLabelText('Your mobile number');
+    expect([...phone.storage.items.values()].join()).not.toMatch(/balafon-air|Angré/);
   });
 
   test('cannot be ordered offline', async () => {
