@@ -21,6 +21,7 @@ export default function PinScreen() {
   const { session } = useRuntime();
   const isNewUser = useSession(({ stage }) => stage === 'createPin');
   const isSuspended = useSession((state) => state.isSuspended);
+  const hasPendingReset = useSession((state) => state.pinResetEffectiveAt !== null);
   const lockedUntil = useLockedUntil();
   const { run, isRunning, error } = useAction(session.submitSignInPin);
   const errorMessage =
@@ -38,7 +39,7 @@ export default function PinScreen() {
     return (
       <ScreenLayout variant="form" onBack={session.signOut} footer={footer}>
         <PendingResetNotice />
-        <LockMessage lockedUntil={lockedUntil} />
+        <LockMessage isCompact={hasPendingReset} lockedUntil={lockedUntil} />
       </ScreenLayout>
     );
   }
