@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import TicketX from 'lucide-react-native/icons/ticket-x';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import QrCode from '../../../components/qr-code';
 import DashedDivider from '../../../components/ui/dashed-divider';
@@ -18,6 +18,8 @@ import { TICKET_STATES } from './event-labels';
 import EventPoster from './event-poster';
 
 const NOTCH_SIZE = 24;
+// Below this window height the artwork shrinks, so that the whole QR code shows without scrolling.
+const SHORT_WINDOW_HEIGHT = 720;
 
 /** The QR code of a valid ticket, or the reason why the ticket no longer has one. */
 function AdmissionCode({ ticket }) {
@@ -41,12 +43,17 @@ function AdmissionCode({ ticket }) {
 /** The ticket itself. `ref` is the view that is shared as an image. */
 export default function TicketCard({ ref, ticket }) {
   const styles = useStyles();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { startsAt, venue, sequenceNumber, quantity, reference, state } = ticket;
   const tierName = localizeText(ticket.tierName);
   const seat = quantity > 1 ? t`${tierName} · ${sequenceNumber} of ${quantity}` : tierName;
   return (
     <View ref={ref} collapsable={false} style={styles.card}>
-      <EventPoster event={ticket} style={styles.poster} />
+      <EventPoster
+        event={ticket}
+        titleVariant={isWindowShort ? 'title' : 'heading'}
+        style={!isWindowShort && styles.poster}
+      />
       <FlexBox gap="sm" style={styles.details}>
         <DetailRow label={t`Date`} value={formatDateTime(startsAt)} />
         <DetailRow label={t`Venue`} value={venue} />
