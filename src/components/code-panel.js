@@ -22,7 +22,8 @@ export default function CodePanel({ label, code, displayText = code }) {
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    padding: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.primarySurface,
   },
