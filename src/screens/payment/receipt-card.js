@@ -27,7 +27,7 @@ function listAmountRows(transaction) {
     isDebit &&
       fundingSource !== 'wallet' && { label: t`Paid with`, value: getFundingLabel(fundingSource) },
     { label: t`Amount`, value: formatXof(amountXof) },
-    { label: t`Fee`, value: formatXof(feeXof) },
+    { label: getReceiptPresenter(transaction).getFeeLabel(), value: formatXof(feeXof) },
     isDebit && feeXof > 0 && { label: t`Total`, value: total },
   ].filter(Boolean);
 }

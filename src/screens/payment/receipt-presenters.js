@@ -28,6 +28,9 @@ const DEFAULT_PRESENTER = {
     ].filter(Boolean);
   },
 
+  /** The label of `feeXof`, for a receipt whose rows name another fee. */
+  getFeeLabel: () => t`Fee`,
+
   /** A component inside the card of a succeeded receipt, given `{ transaction, isNew }`. */
   Highlight: null,
   /** Like Highlight, but above the card, so that the shared image leaves it out. */
