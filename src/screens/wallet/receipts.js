@@ -65,6 +65,7 @@ export default {
             { label: t`Due date`, value: formatDate(details.dueAt) },
           ]
         : [{ label: t`Lender`, value: counterparty }],
+    getFeeLabel: () => t`Transaction fee`,
     Actions: LoanReceiptActions,
   },
 
@@ -75,6 +76,7 @@ export default {
       { label: t`Amount borrowed`, value: formatXof(details.principalXof) },
       { label: t`Loan fee`, value: formatXof(details.loanFeeXof) },
     ],
+    getFeeLabel: () => t`Transaction fee`,
     Actions: LoanReceiptActions,
   },
 };

@@ -11,12 +11,14 @@ import { formatReference } from './format-reference';
 const ROUND_AMOUNTS = [2000, 5000, 10_000, 25_000, 50_000];
 const ROUND_PRESET_COUNT = 3;
 
-/** Returns the last amount paid to the account, if any, then round amounts that the biller accepts. */
+/** Returns round amounts that the biller accepts and the account's last amount, smallest first. */
 function listPresets({ minXof }, { lastAmountXof }) {
   const roundAmounts = ROUND_AMOUNTS.filter(
     (amountXof) => amountXof >= minXof && amountXof !== lastAmountXof,
   );
-  return [lastAmountXof, ...roundAmounts.slice(0, ROUND_PRESET_COUNT)].filter(Boolean);
+  return [lastAmountXof, ...roundAmounts.slice(0, ROUND_PRESET_COUNT)]
+    .filter(Boolean)
+    .sort((a, b) => a - b);
 }
 
 function createBillerIntent(biller, { reference, holderName }, amountXof) {

@@ -12,7 +12,7 @@ import { formatDecimal } from '../../../utils/format-values';
 import SortControl from './sort-control';
 import { usePosition } from './use-position';
 
-function formatDistance(distanceKm) {
+function formatKilometers(distanceKm) {
   const kilometers = formatDecimal(distanceKm < 10 ? distanceKm : Math.round(distanceKm));
   return t`${kilometers} km`;
 }
@@ -22,7 +22,7 @@ function BillerRow({ biller, position }) {
   const { id, name, category, location } = biller;
   const { icon, getLabel } = BILL_CATEGORIES[category];
   const subtitle = location?.address ?? getLabel();
-  const distance = position && location && formatDistance(getDistanceKm(position, location));
+  const distance = position && location && formatKilometers(getDistanceKm(position, location));
   return (
     <ListRow
       leading={<IconBadge icon={icon} />}

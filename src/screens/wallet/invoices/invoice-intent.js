@@ -12,7 +12,10 @@ export function createInvoiceIntent(invoice, amountXof) {
   const { invoiceId, service, holderName, dueXof } = invoice;
   const rows = [
     holderName && { label: t`Account holder`, value: holderName },
-    amountXof < dueXof && { label: t`Left to pay`, value: formatXof(dueXof - amountXof) },
+    amountXof < dueXof && {
+      label: t`Left to pay afterwards`,
+      value: formatXof(dueXof - amountXof),
+    },
   ];
   return {
     callable: 'payBill',

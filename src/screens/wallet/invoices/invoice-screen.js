@@ -27,7 +27,7 @@ export default function InvoiceScreen({ navigation }) {
       fetchRecord={({ invoiceId }) => api.callFunction('lookUpInvoice', { invoiceId })}
       onFound={(invoice) => navigation.navigate('InvoiceDetail', { invoice })}
     >
-      <DocumentIllustration label={t`Invoice ID`} identifier="• • • • • • • •">
+      <DocumentIllustration label={t`Invoice ID`} identifier="AB 1234 5678">
         <FlexBox isRow gap="sm">
           <IconBadge icon={Router} size={32} />
           <StyledText variant="smallStrong" allowFontScaling={false}>

@@ -71,7 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   option: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     minHeight: BUTTON_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

@@ -94,7 +94,12 @@ export default function LoanTermsScreen({ route }) {
       <StepHeading stepNumber={2} title={t`The terms of your loan`} />
       <SurfaceCard isList>
         {listTerms(offer, dueAt).map(({ icon, ...text }) => (
-          <ListRow key={text.title} leading={<IconBadge icon={icon} />} {...text} />
+          <ListRow
+            key={text.title}
+            leading={<IconBadge icon={icon} />}
+            style={styles.term}
+            {...text}
+          />
         ))}
       </SurfaceCard>
     </ScreenLayout>
@@ -102,6 +107,7 @@ export default function LoanTermsScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+  term: { paddingVertical: SPACE.md },
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: TOUCH_TARGET },
   checkboxLabel: { flex: 1 },
 });

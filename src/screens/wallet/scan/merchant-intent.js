@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro';
 
+import { formatXof } from '../../../utils/format-values';
+
 /** `merchant` is the reply of lookUpMerchant to `code`, which is `{ qrPayload }` or `{ shortCode }`. */
 export function createMerchantIntent({ merchant, code, amountXof }) {
   const { name, address, saleReference } = merchant;
@@ -13,7 +15,7 @@ export function createMerchantIntent({ merchant, code, amountXof }) {
       title: t`Confirm the payment`,
       name,
       subtitle: address,
-      rows: [...saleRows, { label: t`Fee`, value: t`No fee` }],
+      rows: [...saleRows, { label: t`Fee`, value: formatXof(0) }],
     },
   };
 }

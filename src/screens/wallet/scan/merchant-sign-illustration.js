@@ -9,7 +9,7 @@ import DocumentIllustration from '../document-illustration';
 /** Shows where the short code is on a merchant's sign. */
 export default function MerchantSignIllustration() {
   return (
-    <DocumentIllustration label={t`Merchant code`} identifier="• • •  • • •">
+    <DocumentIllustration label={t`Merchant code`} identifier="123 456">
       <FlexBox align="center" gap="xs">
         <SkeletonBlock width="60%" height={8} />
         <ThemedIcon icon={QrCode} color="text" size={88} strokeWidth={1.6} />
