@@ -1,0 +1,197 @@
+import { screen } from '@testing-library/react-native';
+import Zap from 'lucide-react-native/icons/zap';
+
+import { getTransactionIcon } from '../../src/utils/transaction-labels';
+import { setAppState } from '../support/account-steps';
+import { listDocuments, runAction } from '../support/app';
+import { enterPin, openTab, pressButton, setAirplaneMode, typeText } from '../support/user-steps';
+import { launchFundedApp } from '../support/wallet-steps';
+
+const YOPOUGON_POSITION = { latitude: 5.35, longitude: -4.07 };
+
+async function launchBillers(phoneState) {
+  const app = await launchFundedApp(phoneState);
+  await openTab('Wallet');
+  await pressButton('Bills');
+  return app;
+}
+
+// FlashList recycles its cells, so their `index` gives the screen order and the tree does not.
+function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
+function listRowLabels(pattern) {
+  return screen
+    .getAllByLabelText(pattern)
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
+    .map(({ props }) => props.accessibilityLabel);
+}
+
+async function submitMeterNumber(meterNumber) {
+  await typeText('Search for a biller', 'prépayé');
+  await pressButton('Éburnie Énergie Prépayé, Electricity');
+  await typeText('Meter number', meterNumber);
+  await pressButton('Continue');
+}
+
+async function submitAmount(amountText) {
+  await typeText('Amount in francs', amountText);
+  await pressButton('Continue');
+}
+
+async function buyElectricity(user, meterNumber) {
+  await submitMeterNumber(meterNumber);
+  await submitAmount('10000');
+  await enterPin(user.pin);
+  await screen.findByText('Electricity topped up');
+  const [{ details }] = await listDocuments('transactions', user);
+  return details.meterTokens;
+}
+
+function listShownTokens() {
+  return screen
+    .getAllByText(/^\d{4}( \d{4}){4}$/)
+    .map(({ props }) => props.children.replaceAll(' ', ''));
+}
+
+test('search ignores accents and case', async () => {
+  await launchBillers();
+  await screen.findByText('Baobab TV');
+
+  await typeText('Search for a biller', 'SCENE ebene');
+
+  expect(screen.getByText('Scène Ébène')).toBeOnTheScreen();
+  expect(screen.queryByText('Baobab TV')).toBeNull();
+});
+
+test('with location denied, a category is in alphabetical order with É beside E', async () => {
+  await launchBillers({ acceptsLocationPrompt: false });
+  await pressButton('School');
+
+  await pressButton('Sort by distance');
+
+  await screen.findByText('Without your location, the list is in alphabetical order.');
+  expect(listRowLabels(/, (Abidjan|Yamoussoukro)$/)).toEqual([
+    'École Les Flamboyants, Cocody Riviera, Abidjan',
+    'Institut Supérieur Akwaba, Le Plateau, Abidjan',
+    'Lycée Privé du Bélier, Habitat, Yamoussoukro',
+  ]);
+});
+
+test('with location allowed, the nearest station is first', async () => {
+  await launchBillers({ position: YOPOUGON_POSITION });
+  await pressButton('Fuel');
+
+  await pressButton('Sort by distance');
+
+  await screen.findByText('0.6 km');
+  expect(listRowLabels(/^Station/)[0]).toBe('Station Ivoluz Yopougon, Siporex, Abidjan, 0.6 km');
+});
+
+test('a location permission granted in Settings sorts the list on return', async () => {
+  const { phone } = await launchBillers({ acceptsLocationPrompt: false });
+  await pressButton('Sort by distance');
+  await pressButton('Settings');
+
+  setAppState('background');
+  phone.hasLocationPermission = true;
+  setAppState('active');
+
+  expect(await screen.findByText(/^Nearest first/)).toBeOnTheScreen();
+});
+
+test('a location service that is off is explained', async () => {
+  await launchBillers({ position: null });
+
+  await pressButton('Sort by distance');
+
+  expect(await screen.findByText(/^Your position was not found/)).toBeOnTheScreen();
+});
+
+test('a mistyped meter number is refused before the amount', async () => {
+  await launchBillers();
+
+  await submitMeterNumber('24000000099');
+
+  expect(await screen.findByText(/^No account has this number/)).toBeOnTheScreen();
+});
+
+test('the account holder’s name is shown before the PIN', async () => {
+  await launchBillers();
+
+  await submitMeterNumber('2400 000 0033');
+  await submitAmount('5000');
+
+  expect(await screen.findByLabelText('Account holder: Mariam Traoré')).toBeOnTheScreen();
+});
+
+test('an amount below the biller’s minimum is refused', async () => {
+  await launchBillers();
+
+  await submitMeterNumber('24000000017');
+  await submitAmount('999');
+
+  expect(await screen.findByText('The minimum is 1,000 F.')).toBeOnTheScreen();
+});
+
+test('a biller without an account lookup is paid by reference alone', async () => {
+  const { user } = await launchBillers();
+  await pressButton('Fuel');
+  await pressButton(/^Station Ivoluz Cocody/);
+
+  await typeText('Pump number', '4');
+  await pressButton('Continue');
+  await submitAmount('5000');
+  await enterPin(user.pin);
+
+  expect(await screen.findByText('Paid to Station Ivoluz Cocody')).toBeOnTheScreen();
+});
+
+test('an earlier reference is offered again with its last amount', async () => {
+  const { user } = await launchBillers();
+  const account = { billerId: 'eaux-lagunes', reference: '310045872' };
+  await runAction('payBiller', { userId: user.id, ...account, amountXof: 7420 });
+  await pressButton('Water');
+  await pressButton('Eaux des Lagunes, Water');
+
+  await pressButton('Eaux des Lagunes, 310045872 · Awa Koné');
+
+  expect(await screen.findByRole('button', { name: '7,420' })).toBeOnTheScreen();
+});
+
+test('several meter tokens are shown in entry order', async () => {
+  const { user } = await launchBillers();
+
+  const meterTokens = await buyElectricity(user, '24000000033');
+
+  expect(screen.getByText('Code 3 of 3')).toBeOnTheScreen();
+  expect(listShownTokens()).toEqual(meterTokens);
+});
+
+test('a meter token is copied without its spaces', async () => {
+  const { user, phone } = await launchBillers();
+  const [meterToken] = await buyElectricity(user, '24000000017');
+
+  await pressButton('Copy');
+
+  await screen.findByText('Copied');
+  expect(phone.clipboardText).toBe(meterToken);
+});
+
+test('a meter token is readable offline after a restart', async () => {
+  const { user, phone, restartApp } = await launchBillers();
+  const meterTokens = await buyElectricity(user, '24000000017');
+
+  setAirplaneMode(phone, true);
+  await restartApp();
+  await openTab('Wallet');
+  await pressButton(/^Éburnie Énergie Prépayé, Bill/);
+
+  await screen.findByText('Code to enter on the meter');
+  expect(listShownTokens()).toEqual(meterTokens);
+});
+
+test('a bill has the icon of its category', () => {
+  expect(getTransactionIcon({ kind: 'bill', details: { category: 'electricity' } })).toBe(Zap);
+});
