@@ -8,6 +8,7 @@ import {
   getDocsFromServer,
   onSnapshot,
   setDoc,
+  writeBatch,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
@@ -102,6 +103,13 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
     watchQuery,
     mergeDocument: (path, data) => runRequest(() => setDoc(doc(db, path), data, { merge: true })),
     deleteDocument: (path) => runRequest(() => deleteDoc(doc(db, path))),
+
+    /** Merges `data` into every document of `paths` in one commit. */
+    mergeDocuments(paths, data) {
+      const batch = writeBatch(db);
+      paths.forEach((path) => batch.set(doc(db, path), data, { merge: true }));
+      return runRequest(() => batch.commit());
+    },
 
     /** Resolves to the user id. */
     async signInWithToken(token) {
