@@ -18,9 +18,10 @@ export function useInbox(filter) {
   const [readIds, setReadIds] = useState([]);
   const applyReadState = (item) => (readIds.includes(item.id) ? { ...item, isRead: true } : item);
 
-  async function storeReadState({ id }) {
-    await api.mergeDocument(getInboxItemPath(id), { isRead: true });
-    setReadIds((currentIds) => [...currentIds, id]);
+  async function storeReadState(notifications) {
+    const ids = notifications.map(({ id }) => id);
+    await api.mergeDocuments(ids.map(getInboxItemPath), { isRead: true });
+    setReadIds((currentIds) => [...currentIds, ...ids]);
   }
 
   const markAll = useAction(async () => {
@@ -28,7 +29,7 @@ export function useInbox(filter) {
     let page = [];
     do {
       page = await api.fetchQuery({ ...unreadQuery, after: page.at(-1) });
-      await Promise.all(page.map(storeReadState));
+      await storeReadState(page);
     } while (page.length === unreadQuery.limit);
     cache.setData(unreadMarkQuery, []);
   });
@@ -40,6 +41,6 @@ export function useInbox(filter) {
     hasUnread: knownItems.some(({ isRead }) => !isRead),
     markAll,
     // After a failed write the item keeps its unread mark, which is all that the user needs to know.
-    markItemRead: (item) => isOnline && storeReadState(item).catch(() => {}),
+    markItemRead: (item) => isOnline && storeReadState([item]).catch(() => {}),
   };
 }
