@@ -73,5 +73,5 @@ module.exports = defineConfig([
     files: ['functions/**', 'dev/functions/**', 'tests/**', '**/*.mjs', '**/*.config.js'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['tests/**/*.js'], languageOptions: { globals: globals.jest } },
+  { files: ['tests/**/*.js', 'dev/bench/**/*.js'], languageOptions: { globals: globals.jest } },
 ]);
