@@ -12,7 +12,6 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   '@lingui',
   '@messageformat',
-  '@formatjs',
 ];
 
 function createProject(platform, directories) {

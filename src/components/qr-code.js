@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+// package.json pins 6.3.1: later versions bundle a CSS parser for logos, which Tama does not draw.
 import SvgQrCode from 'react-native-qrcode-svg';
 
 import { LIGHT_COLORS, RADIUS } from '../constants/design-tokens';

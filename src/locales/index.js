@@ -1,11 +1,11 @@
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/fr';
-
 import { i18n } from '@lingui/core';
 
 import { messages as en } from './compiled/en.mjs';
 import { messages as fr } from './compiled/fr.mjs';
+import { CardinalPluralRules } from './plural-rules';
+
+// Hermes has no Intl.PluralRules, and a complete polyfill brings a decimal library and locale tables.
+Intl.PluralRules = CardinalPluralRules;
 
 i18n.load({ en, fr });
 
