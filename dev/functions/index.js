@@ -24,6 +24,4 @@ function loadContext() {
   });
 }
 
-// The Firebase CLI loads this file with require(), which returns the export of this name.
-const functions = createFunctions(loadContext, { region: REGION });
-export { functions as 'module.exports' };
+export default createFunctions(loadContext, { region: REGION });
