@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
 
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { CatalogError } from '../functions/src/catalog/catalog-error.js';
 import { importCatalog } from '../functions/src/catalog/import-catalog.js';
+import { parseCommandLine } from './command-line.mjs';
 
 const USAGE = 'Usage: GOOGLE_CLOUD_PROJECT=<project id> npm run catalog:import -- FILE [--dry-run]';
 
@@ -20,16 +20,11 @@ function readCatalogFile(filePath) {
 }
 
 async function main() {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: { 'dry-run': { type: 'boolean' } },
-  });
+  const { positionals, isDryRun } = parseCommandLine();
   const projectId = process.env.GOOGLE_CLOUD_PROJECT;
   const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
   if (positionals.length !== 1 || !projectId) throw new Error(USAGE);
 
-  // Without the `--` separator, npm consumes --dry-run and passes it on only as this variable.
-  const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
   const catalog = readCatalogFile(positionals[0]);
   console.log(`Project: ${projectId}${emulatorHost ? ` (emulator at ${emulatorHost})` : ''}`);
 

@@ -1,20 +1,18 @@
-import { parseArgs } from 'node:util';
-
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { RequestError } from '../../functions/src/domain/request-error.js';
 import { paymentKinds } from '../../functions/src/features.js';
+import { parseCommandLine } from '../command-line.mjs';
 
-const OPTIONS = { 'dry-run': { type: 'boolean', default: false } };
-
-function parseCommandLine() {
+/** Returns `{ projectId, argument, isDryRun }`, or null for a usage error. */
+function parseSupportOptions() {
   try {
-    const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+    const { positionals, isDryRun } = parseCommandLine();
     const projectId = process.env.GOOGLE_CLOUD_PROJECT;
     if (!projectId || positionals.length !== 1) return null;
-    return { projectId, argument: positionals[0], isDryRun: values['dry-run'] };
+    return { projectId, argument: positionals[0], isDryRun };
   } catch (error) {
     console.error(error.message);
     return null;
@@ -33,14 +31,14 @@ function createSupportContext(projectId) {
  * result. The exit code is 1 for a refusal and 2 for a usage error.
  */
 export async function runSupportCommand({ argumentName, execute }) {
-  const commandLine = parseCommandLine();
-  if (!commandLine) {
+  const options = parseSupportOptions();
+  if (!options) {
     console.error(`Usage: set GOOGLE_CLOUD_PROJECT, and pass [--dry-run] <${argumentName}>`);
     process.exitCode = 2;
     return;
   }
 
-  const { projectId, argument, isDryRun } = commandLine;
+  const { projectId, argument, isDryRun } = options;
   try {
     const summary = await execute(createSupportContext(projectId), argument, isDryRun);
     console.log(JSON.stringify({ projectId, ...summary }, null, 2));

@@ -13,10 +13,13 @@ import { callTransfer, createSenderAndRecipient } from '../support/transfers.mjs
 const { projectId } = backend.connection;
 const projectAuth = getAuth(initializeApp({ projectId }, 'support-scripts'));
 
-function runSupportScript(name, ...args) {
-  const nodeArgs = [`scripts/support/${name}.mjs`, ...args];
+function runCommand(command, args) {
   const env = { ...process.env, GOOGLE_CLOUD_PROJECT: projectId };
-  return promisify(execFile)(process.execPath, nodeArgs, { cwd: ROOT_DIRECTORY, env });
+  return promisify(execFile)(command, args, { cwd: ROOT_DIRECTORY, env });
+}
+
+function runSupportScript(name, ...args) {
+  return runCommand(process.execPath, [`scripts/support/${name}.mjs`, ...args]);
 }
 
 // A script uses one project for Firestore and Auth; the test backend keeps its users in another.
@@ -59,6 +62,14 @@ test('--dry-run leaves the Transaction succeeded', async () => {
   const transaction = await callTransfer(...(await createSenderAndRecipient()));
 
   await runSupportScript('refund-transaction', '--dry-run', transaction.reference);
+
+  assert.equal(await getTransactionState(transaction), 'succeeded');
+});
+
+test('--dry-run writes nothing when npm consumes the option', async () => {
+  const transaction = await callTransfer(...(await createSenderAndRecipient()));
+
+  await runCommand('npm', ['run', 'support:refund', transaction.reference, '--dry-run']);
 
   assert.equal(await getTransactionState(transaction), 'succeeded');
 });
