@@ -26,6 +26,12 @@ function topUpAirtime(user) {
   return payAs(user, 'topUpLine', { amountXof: 500, expectedTotalXof: 500 });
 }
 
+async function transferAirtime(user) {
+  const recipientMsisdn = await actions.createMsisdn();
+  const data = { recipientMsisdn, amountXof: 200, expectedTotalXof: 200 };
+  return payAs(user, 'transferLineBalance', data);
+}
+
 for (const makePayment of [buyPassWithWallet, topUpAirtime]) {
   test(`${makePayment.name}: a decline returns the wallet money`, async () => {
     const user = await createLineUser({ walletXof: 2000 });
@@ -134,14 +140,18 @@ test('a refunded pass expires its Subscription', async () => {
 
 test('a refunded transfer returns the airtime to the sender', async () => {
   const sender = await createLineUser({ airtimeXof: 500 });
-  const data = {
-    recipientMsisdn: await actions.createMsisdn(),
-    amountXof: 200,
-    expectedTotalXof: 200,
-  };
-  const { id } = await payAs(sender, 'transferLineBalance', data);
+  const { id } = await transferAirtime(sender);
 
   await actions.refundPayment({ correlationId: id });
+
+  assert.equal(await getOperatorAirtime(sender), 500);
+});
+
+test("Tama's refund of a transfer cancels it at the operator", async () => {
+  const sender = await createLineUser({ airtimeXof: 500 });
+  const { id } = await transferAirtime(sender);
+
+  await refundPayment(context, id, 'support_refund');
 
   assert.equal(await getOperatorAirtime(sender), 500);
 });

@@ -1,7 +1,11 @@
 import { deriveUuid } from '../runtime/hashes.js';
 import { createUnavailableError } from './http-client.js';
 import { parseOperatorOutcome } from './operator-outcome.js';
-import { ORDERING_API_PATH, PAYMENT_RESOURCES } from './operator-requests.js';
+import {
+  createCancellationBody,
+  ORDERING_API_PATH,
+  PAYMENT_RESOURCES,
+} from './operator-requests.js';
 
 const CANCELLATION_STATES = new Map([
   ['done', 'succeeded'],
@@ -21,9 +25,12 @@ export function createOperatorPayments(sendRequest) {
     return { state: CANCELLATION_STATES.get(body.state) ?? 'pending' };
   }
 
-  async function cancelBalanceAction({ partnerReference }, { type }) {
-    const path = `${PAYMENT_RESOURCES[type].path}/${encodeURIComponent(partnerReference)}`;
-    const { status, body } = await sendRequest('PATCH', path, { body: { status: 'cancelled' } });
+  async function cancelBalanceAction(transaction, request) {
+    const resourceId = encodeURIComponent(transaction.partnerReference);
+    const path = `${PAYMENT_RESOURCES[request.type].path}/${resourceId}`;
+    const { status, body } = await sendRequest('PATCH', path, {
+      body: createCancellationBody(transaction, request),
+    });
     if (status === 409) return { state: 'failed' };
     return { state: body.status === 'cancelled' ? 'succeeded' : 'pending' };
   }

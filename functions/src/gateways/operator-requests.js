@@ -59,18 +59,34 @@ function createTopUpBody(transaction, { msisdn }) {
   };
 }
 
-function createTransferBody(transaction, { msisdn }) {
+/** Returns the fields that TMF654 requires in both the creation and the update of a transfer. */
+function getRequiredTransferFields({ userMsisdn }, { msisdn }) {
+  return {
+    reason: 'subscriberRequest',
+    channel: CHANNEL,
+    logicalResource: [{ id: userMsisdn }],
+    receiverLogicalResource: { id: msisdn },
+  };
+}
+
+function createTransferBody(transaction, request) {
   const quantity = getBalanceQuantity(transaction);
   return {
     ...quantity,
+    ...getRequiredTransferFields(transaction, request),
     description: transaction.reference,
-    reason: 'subscriberRequest',
-    channel: CHANNEL,
     bucket: toBucketReference(transaction.userMsisdn, quantity.usageType),
-    logicalResource: [{ id: transaction.userMsisdn }],
-    receiverBucket: toBucketReference(msisdn, quantity.usageType),
+    receiverBucket: toBucketReference(request.msisdn, quantity.usageType),
     receiverBucketUsageType: quantity.usageType,
-    receiverLogicalResource: { id: msisdn },
+  };
+}
+
+/** Returns the PATCH body that cancels a top-up or a transfer. */
+export function createCancellationBody(transaction, request) {
+  const isTransfer = request.type === 'transferBalance';
+  return {
+    ...(isTransfer && getRequiredTransferFields(transaction, request)),
+    status: 'cancelled',
   };
 }
 

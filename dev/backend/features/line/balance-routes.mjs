@@ -14,6 +14,11 @@ const BUCKET_TYPES = [
   { service: 'data', usageType: 'data', units: 'MB', unitSize: 1 },
   { service: 'call', usageType: 'voice', units: 'min', unitSize: 60 },
 ];
+const MISSING_FIELD_ERROR = { code: 'missingField', reason: 'The body lacks a required field' };
+const REQUIRED_UPDATE_FIELDS = {
+  topupBalance: ['status'],
+  transferBalance: ['status', 'reason', 'channel', 'logicalResource', 'receiverLogicalResource'],
+};
 const SPENT_ERROR = { code: 'balanceSpent', reason: 'The receiving line has used this amount' };
 
 function listBuckets(line) {
@@ -83,7 +88,10 @@ function addBalanceActionRoutes(simulator, type, parseBody) {
     },
   });
 
-  partnerApp.patch(`/operator${PAYMENT_RESOURCES[type].path}/:id`, ({ params }, response) => {
+  partnerApp.patch(`/operator${PAYMENT_RESOURCES[type].path}/:id`, ({ params, body }, response) => {
+    if (REQUIRED_UPDATE_FIELDS[type].some((field) => !(field in body))) {
+      return response.status(400).json(MISSING_FIELD_ERROR);
+    }
     const payment = book.payments.get(params.id);
     if (!payment) return response.status(404).json(NOT_FOUND_ERROR);
     if (payment.state === 'succeeded') {
