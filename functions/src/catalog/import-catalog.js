@@ -8,60 +8,21 @@ import { findUniquenessFaults } from './unique-fields.js';
 // Keeps a commit of the largest records under Firestore's 10 MiB request limit, and its locks short.
 const CHUNK_SIZE = 50;
 
-/** Returns the stored record or null for each of `paths`. `reader` is `db` or a transaction. */
-async function readRecords(db, reader, paths) {
-  const records = new Map();
-  for (const chunk of splitIntoChunks(paths, CHUNK_SIZE)) {
-    const snapshots = await reader.getAll(...chunk.map((path) => db.doc(path)));
-    for (const snapshot of snapshots) records.set(snapshot.ref.path, toRecord(snapshot));
-  }
-  return records;
-}
-
-function readInventoryRecords(db, reader, entries) {
-  const inventoryEntries = entries.filter(({ definition }) => definition.mergeRecord);
-  const paths = inventoryEntries.map(({ path }) => path);
-  return readRecords(db, reader, paths);
-}
-
-function getMergedRecord({ definition, path, record }, storedRecords) {
-  return definition.mergeRecord?.(record, storedRecords.get(path)) ?? record;
-}
-
-function listReferences({ definition, location, record }) {
-  return Object.entries(definition.references ?? {}).flatMap(([field, collectionName]) => {
-    const ids = [record?.[field] ?? []].flat();
-    return ids.map((id) => ({ location, field, path: `${collectionName}/${id}` }));
-  });
-}
-
-async function findReferenceFaults(db, entries) {
-  const importedPaths = new Set(entries.map(({ path }) => path));
-  const references = entries.flatMap(listReferences).filter(({ path }) => !importedPaths.has(path));
-  const storedRecords = await readRecords(db, db, [...new Set(references.map(({ path }) => path))]);
-  return references
-    .filter(({ path }) => !storedRecords.get(path))
-    .map(({ path, ...fault }) => ({ ...fault, message: `${path} is neither imported nor stored` }));
-}
-
-async function findMergeFaults(db, entries) {
-  const storedRecords = await readInventoryRecords(db, db, entries);
-  return entries.flatMap((entry) => {
-    try {
-      getMergedRecord(entry, storedRecords);
-      return [];
-    } catch (error) {
-      return [{ location: entry.location, field: error.details?.field, message: error.message }];
-    }
-  });
+/** Returns the stored record or null, by path, of each of `entries` that has inventory. */
+async function readInventoryRecords(db, dbTransaction, entries) {
+  const references = entries
+    .filter(({ definition }) => definition.mergeRecord)
+    .map(({ path }) => db.doc(path));
+  const snapshots = references.length > 0 ? await dbTransaction.getAll(...references) : [];
+  return new Map(snapshots.map((snapshot) => [snapshot.ref.path, toRecord(snapshot)]));
 }
 
 function writeEntries(db, entries) {
   return db.runTransaction(async (dbTransaction) => {
     const storedRecords = await readInventoryRecords(db, dbTransaction, entries);
-    for (const entry of entries) {
-      const { id, ...data } = getMergedRecord(entry, storedRecords);
-      dbTransaction.set(db.doc(entry.path), data);
+    for (const { definition, path, record } of entries) {
+      const { id, ...data } = definition.mergeRecord?.(record, storedRecords.get(path)) ?? record;
+      dbTransaction.set(db.doc(path), data);
     }
   });
 }
@@ -71,21 +32,15 @@ function writeEntries(db, entries) {
  * `isDryRun`. Resolves to the record count of each collection. On any fault it throws a CatalogError
  * and writes nothing. Chunks commit one at a time, so an interrupted import is completed by a rerun.
  *
- * Each entry of `catalogCollections` is `{ schema, mergeRecord?(record, storedRecord), references? }`.
- * A collection with inventory defines `mergeRecord`, which runs in a transaction and keeps what was
- * sold; it throws to refuse a record. `references` maps a field of one or more ids to their collection.
+ * Each entry of `catalogCollections` is `{ schema, mergeRecord?(record, storedRecord) }`. A collection
+ * with inventory defines `mergeRecord`, which runs in a transaction and keeps what was sold.
  */
 export async function importCatalog({ db }, catalog, { isDryRun, requiresTls } = {}) {
   const { entries, faults: formatFaults } = parseCatalog(catalogCollections, catalog, {
     requiresTls,
   });
   const validEntries = entries.filter(({ record }) => record);
-  const faults = [
-    ...formatFaults,
-    ...(await findReferenceFaults(db, entries)),
-    ...(await findUniquenessFaults(db, validEntries)),
-    ...(await findMergeFaults(db, validEntries)),
-  ];
+  const faults = [...formatFaults, ...(await findUniquenessFaults(db, validEntries))];
   if (faults.length > 0) throw new CatalogError(faults);
 
   if (!isDryRun) {

@@ -4,7 +4,7 @@
 import { DAY_MS, getDayStart } from './time.js';
 
 export const MIN_LOAN_XOF = 5000;
-export const MAX_LOAN_XOF = 100_000;
+const MAX_LOAN_XOF = 100_000;
 export const LOAN_FEE_PERCENT = 5;
 export const LOAN_TERM_DAYS = 30;
 export const MIN_WALLET_AGE_DAYS = 30;
