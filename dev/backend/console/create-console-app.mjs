@@ -2,19 +2,35 @@ import { fileURLToPath } from 'node:url';
 
 import express from 'express';
 
+import { formatMobileNumber } from '../../../functions/src/domain/mobile-number.js';
 import { FEATURES } from '../features/index.mjs';
 import { LOOPBACK_HOST } from '../ports.mjs';
 import { GATEWAY_MODES } from '../simulator/payment-book.mjs';
+import { TEST_LOGINS, TEST_PIN } from '../test-logins.mjs';
 
 const PAGE_DIRECTORY = fileURLToPath(new URL('page', import.meta.url));
 const LIST_LENGTH = 20;
 
+/** Returns the parts of the page that do not change while the backend runs. */
+function getConsoleLayout() {
+  return {
+    forms: FEATURES.flatMap((feature) => feature.consoleForms ?? []),
+    modeLabels: GATEWAY_MODES,
+    pin: TEST_PIN,
+    logins: Object.values(TEST_LOGINS).map(({ msisdn, name, note }) => ({
+      title: `${formatMobileNumber(msisdn)} · ${name}`,
+      text: note,
+    })),
+  };
+}
+
 function getConsoleState({ simulator, context }) {
   const payments = [...simulator.book.payments.values()].slice(-LIST_LENGTH).reverse();
+  const messages = simulator.smsInbox.slice(-LIST_LENGTH).reverse();
   return {
     nowMs: context.clock.now(),
     modes: simulator.modes,
-    smsInbox: simulator.smsInbox.slice(-LIST_LENGTH).reverse(),
+    smsInbox: messages.map(({ msisdn, text }) => ({ title: formatMobileNumber(msisdn), text })),
     payments: payments.map(({ correlationId, gateway, description, amountXof, state }) => ({
       correlationId,
       gateway,
@@ -33,11 +49,10 @@ function rejectForeignHost(request, response, next) {
 
 /** Serves the console page, and each backend action at `POST /actions/<name>`. */
 export function createConsoleApp(backend) {
-  const forms = FEATURES.flatMap((feature) => feature.consoleForms ?? []);
   return express()
     .use(rejectForeignHost)
     .use(express.static(PAGE_DIRECTORY))
-    .get('/layout', (request, response) => response.json({ forms, modeLabels: GATEWAY_MODES }))
+    .get('/layout', (request, response) => response.json(getConsoleLayout()))
     .get('/state', (request, response) => response.json(getConsoleState(backend)))
     .post('/actions/:name', express.json({ limit: '5mb' }), async ({ params, body }, response) => {
       if (!body) return response.status(415).json({ error: 'body must be application/json' });

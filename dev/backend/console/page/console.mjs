@@ -1,77 +1,56 @@
+import { createElement, createPanel } from './create-element.mjs';
+import { runAction } from './run-action.mjs';
+
 const POLL_INTERVAL_MS = 1000;
 
-function createElement(tagName, properties, ...children) {
-  const element = Object.assign(document.createElement(tagName), properties);
-  element.append(...children);
-  return element;
-}
-
-async function fetchJson(path, options) {
-  return (await fetch(path, options)).json();
-}
-
-/** Runs an action and shows its result in `output`. A list of `{ caption, imageUrl }` shows images. */
-async function runAction(name, params, output = document.getElementById('status')) {
-  const { result, error } = await fetchJson(`actions/${name}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(params),
-  });
-  if (result?.[0]?.imageUrl) {
-    const figures = result.map(({ caption, imageUrl }) =>
-      createElement(
-        'figure',
-        {},
-        createElement('img', { src: imageUrl, alt: caption }),
-        createElement('figcaption', {}, caption),
-      ),
-    );
-    output.replaceChildren(...figures);
-  } else {
-    output.textContent = error ?? (result === null ? 'Done.' : JSON.stringify(result));
-  }
+async function fetchJson(path) {
+  return (await fetch(path)).json();
 }
 
 function createField({ name, label, type = 'text', value = '', options }) {
   const control = options
     ? createElement('select', { name }, ...options.map((option) => new Option(option)))
-    : createElement('input', { name, type, value });
+    : createElement('input', { name, type, value, required: true });
   return createElement('label', {}, label, control);
 }
 
-function createForm({ title, action, fields }) {
+function createFormPanel({ title, action, fields }) {
   const output = createElement('output');
-  const controls = [...fields.map(createField), createElement('button', {}, 'Run'), output];
-  const form = createElement('form', {}, createElement('h2', {}, title), ...controls);
+  const button = createElement('button', {}, 'Run');
+  const form = createElement('form', {}, ...fields.map(createField), button, output);
   form.onsubmit = (event) => {
     event.preventDefault();
     const entries = fields.map(({ name, type }) => {
       const { value } = form.elements[name];
-      return [name, type === 'number' ? Number(value) : value];
+      return [name, type === 'number' ? Number(value) : value.trim()];
     });
     runAction(action, Object.fromEntries(entries), output);
   };
-  return form;
+  return createPanel('forms', title, form);
 }
 
-function createModeSelector(gateway, currentMode, modeLabels) {
+function createModeSelector(gateway, modeLabels) {
   const modes = gateway === 'sms' ? ['approve', 'unreachable'] : Object.keys(modeLabels);
-  const options = modes.map(
-    (mode) => new Option(modeLabels[mode], mode, false, mode === currentMode),
-  );
-  const select = createElement('select', {}, ...options);
+  const options = modes.map((mode) => new Option(modeLabels[mode], mode));
+  const select = createElement('select', { id: `mode-${gateway}` }, ...options);
   select.onchange = () => runAction('setGatewayMode', { gateway, mode: select.value });
   return createElement('label', {}, gateway, select);
 }
 
+function createRow({ title, text }) {
+  const lines = [createElement('strong', {}, title), createElement('span', {}, text)];
+  return createElement('li', {}, createElement('div', {}, ...lines));
+}
+
 function createPaymentRow({ correlationId, gateway, description, amountXof, state }) {
-  const createButton = (label, action, params) =>
-    createElement(
-      'button',
-      { onclick: () => runAction(action, { correlationId, ...params }) },
-      label,
-    );
-  const row = createElement('li', {}, `${gateway}: ${description}, ${amountXof} F, ${state}`);
+  function createButton(label, action, params) {
+    const onclick = () => runAction(action, { correlationId, ...params });
+    return createElement('button', { onclick }, label);
+  }
+  const row = createRow({
+    title: `${amountXof.toLocaleString('en')} F · ${state}`,
+    text: `${gateway}: ${description}`,
+  });
   if (state === 'pending') {
     row.append(createButton('Approve', 'resolvePayment', { isApproved: true }));
     row.append(createButton('Decline', 'resolvePayment', { isApproved: false }));
@@ -80,27 +59,32 @@ function createPaymentRow({ correlationId, gateway, description, amountXof, stat
   return row;
 }
 
-let renderedLists = '';
+let renderedStateJson = '';
 
-async function renderState() {
-  const { nowMs, smsInbox, payments } = await fetchJson('state');
-  document.getElementById('clock').textContent = new Date(nowMs).toUTCString();
+function renderState({ nowMs, ...state }) {
+  document.getElementById('clock').textContent = `Server clock: ${new Date(nowMs).toUTCString()}`;
 
   // Replacing unchanged rows would clear a text selection and cancel a click in progress.
-  const lists = JSON.stringify([smsInbox, payments]);
-  if (lists === renderedLists) return;
-  renderedLists = lists;
-  const smsRows = smsInbox.map(({ msisdn, text }) => createElement('li', {}, `${msisdn}: ${text}`));
-  document.getElementById('sms').replaceChildren(...smsRows);
-  document.getElementById('payments').replaceChildren(...payments.map(createPaymentRow));
+  const stateJson = JSON.stringify(state);
+  if (stateJson === renderedStateJson) return;
+  renderedStateJson = stateJson;
+  document.getElementById('sms').replaceChildren(...state.smsInbox.map(createRow));
+  document.getElementById('payments').replaceChildren(...state.payments.map(createPaymentRow));
+  for (const [gateway, mode] of Object.entries(state.modes)) {
+    document.getElementById(`mode-${gateway}`).value = mode;
+  }
 }
 
-const [{ forms, modeLabels }, { modes }] = await Promise.all(
-  ['layout', 'state'].map((path) => fetchJson(path)),
-);
-document.querySelector('main').append(...forms.map(createForm));
-for (const [gateway, mode] of Object.entries(modes)) {
-  document.getElementById('gateways').append(createModeSelector(gateway, mode, modeLabels));
+function renderOutage() {
+  document.getElementById('clock').textContent = 'No reply from the backend: run npm run dev.';
 }
-await renderState();
-setInterval(renderState, POLL_INTERVAL_MS);
+
+const [layout, initialState] = await Promise.all(['layout', 'state'].map(fetchJson));
+document.getElementById('pin').textContent = layout.pin;
+document.getElementById('logins').append(...layout.logins.map(createRow));
+document.getElementById('actions').append(...layout.forms.map(createFormPanel));
+for (const gateway of Object.keys(initialState.modes)) {
+  document.getElementById('gateways').append(createModeSelector(gateway, layout.modeLabels));
+}
+renderState(initialState);
+setInterval(() => fetchJson('state').then(renderState, renderOutage), POLL_INTERVAL_MS);

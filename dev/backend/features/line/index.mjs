@@ -14,7 +14,7 @@ import { createPassEffect } from './pass-effect.mjs';
 import { seedLines } from './seed.mjs';
 import { addUsageRoutes } from './usage-routes.mjs';
 
-const NUMBER_FIELD = { name: 'msisdn', label: 'Number', value: '07 00 00 00 02' };
+const NUMBER_FIELD = { name: 'msisdn', label: 'Mobile number', value: '07 00 00 00 02' };
 
 export default {
   extendSimulator(simulator) {

@@ -63,7 +63,7 @@ export default {
         { name: 'type', label: 'Type', options: ['payment', 'return'] },
         { name: 'requesterLogin', label: 'Requester', options: LOGIN_NAMES.toReversed() },
         { name: 'payerLogin', label: 'Payer', options: LOGIN_NAMES },
-        { name: 'amountXof', label: 'Amount', type: 'number', value: 2000 },
+        { name: 'amountXof', label: 'Amount (F)', type: 'number', value: 2000 },
       ],
     },
   ],
