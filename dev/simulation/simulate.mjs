@@ -3,13 +3,15 @@
 import { parseArgs } from 'node:util';
 
 import { ensureEmulators } from '../backend/emulators.mjs';
-import { runScript } from '../backend/processes.mjs';
+import { runCommand, runScript } from '../backend/processes.mjs';
 import { startBackend } from '../backend/start-backend.mjs';
 import { checkSimulation } from './model/check-simulation.mjs';
 import { runSimulation } from './run-simulation.mjs';
 
 // Each injected hang lasts this long.
 const GATEWAY_TIMEOUT_MS = 1000;
+// The Firestore emulator's heap grows with each commit, and reached 6 GB at 8,500 operations.
+const MAX_ROUND_OPERATIONS = 2500;
 const PROGRESS_INTERVAL = 500;
 const MAX_PRINTED_VIOLATIONS = 50;
 
@@ -47,7 +49,7 @@ function printReport({ counts }, { stateCounts, violations }) {
   }
 }
 
-await runScript(async (addCleanup) => {
+async function runRound(addCleanup) {
   await ensureEmulators(addCleanup);
   const backend = await startBackend({ gatewayTimeoutMs: GATEWAY_TIMEOUT_MS });
   addCleanup(() => backend.stop());
@@ -73,4 +75,23 @@ await runScript(async (addCleanup) => {
       `${getElapsedSeconds()} s, ${violationCount} violations`,
   );
   return violationCount > 0 ? 1 : 0;
-});
+}
+
+/** Splits a long run into rounds with consecutive seeds, each in its own process and emulators. */
+async function runRounds() {
+  const roundCount = Math.ceil(operationCount / MAX_ROUND_OPERATIONS);
+  for (let index = 0; index < roundCount; index += 1) {
+    const remainingCount = operationCount - index * MAX_ROUND_OPERATIONS;
+    const exitCode = await runCommand(process.execPath, [
+      process.argv[1],
+      `--seed=${seed + index}`,
+      `--operations=${Math.min(remainingCount, MAX_ROUND_OPERATIONS)}`,
+      `--concurrency=${concurrency}`,
+    ]);
+    if (exitCode !== 0) return exitCode;
+  }
+  console.log(`${operationCount} operations in ${roundCount} rounds, 0 violations`);
+  return 0;
+}
+
+await runScript(operationCount > MAX_ROUND_OPERATIONS ? runRounds : runRound);
