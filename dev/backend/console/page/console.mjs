@@ -44,8 +44,8 @@ function createRow({ title, text }) {
 
 function createPaymentRow({ correlationId, gateway, description, amountXof, state }) {
   function createButton(label, action, params) {
-    const onclick = () => runAction(action, { correlationId, ...params });
-    return createElement('button', { onclick }, label);
+    const handleClick = () => runAction(action, { correlationId, ...params });
+    return createElement('button', { onclick: handleClick }, label);
   }
   const row = createRow({
     title: `${amountXof.toLocaleString('en')} F · ${state}`,
