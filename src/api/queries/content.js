@@ -23,25 +23,19 @@ export function getEcardProductQuery(productId) {
   return { key: `ecardProduct:${productId}`, path: `ecardProducts/${productId}` };
 }
 
-/** One page of the codes that the user bought at or after `sinceMs`, newest first. */
-export function getCodePageQuery(userId, sinceMs) {
+/** The user's codes in order of delivery. */
+export function getIssuedCodesQuery(userId) {
   return {
+    key: 'issuedCodes',
     collection: 'ecards',
-    where: [
-      ['userId', '==', userId],
-      ['purchasedAt', '>=', sinceMs],
-    ],
-    orderBy: ['purchasedAt', 'desc'],
+    where: [['userId', '==', userId]],
+    orderBy: ['purchasedAt', 'asc'],
     limit: CODE_PAGE_SIZE,
   };
 }
 
-export function getNewestCodeQuery(userId) {
-  return { ...getCodePageQuery(userId, 0), key: 'newestCode', limit: 1, isPinned: true };
-}
-
 /** The cache entry that holds every code of the user, newest first. */
-export const STORED_CODES_ENTRY = { key: 'codes', isPinned: true };
+export const SAVED_CODES_ENTRY = { key: 'codes', isPinned: true };
 
 /** The matches in `state`, starting with the nearest to now. */
 export function getMatchesQuery(state, limit = MATCH_PAGE_SIZE) {
@@ -68,7 +62,7 @@ export function getArticlesQuery(kind, nowMs) {
 }
 
 /** The cache entry that holds the articles that the user opened, the latest first. */
-export const OPENED_ARTICLES_ENTRY = { key: 'openedArticles', limit: 50, isPinned: true };
+export const OPENED_ARTICLES_ENTRY = { key: 'openedArticles', isPinned: true };
 
 export const TV_PLANS_QUERY = {
   key: 'tvPlans',

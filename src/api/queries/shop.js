@@ -8,7 +8,6 @@ const CATALOG_MAX_AGE_MS = 10 * MINUTE_MS;
 export const CART_ENTRY = { key: 'cart', isPinned: true };
 export const DELIVERY_ADDRESS_ENTRY = { key: 'deliveryAddress', isPinned: true };
 export const SAVED_TICKETS_ENTRY = { key: 'savedTickets', isPinned: true };
-export const TICKET_CURSOR_ENTRY = { key: 'ticketCursor', isPinned: true };
 
 function getCategoryFilter(category) {
   return category ? [['category', '==', category]] : [];
@@ -46,16 +45,16 @@ export function getTicketsQuery(userId) {
   };
 }
 
-/** The valid tickets in order of issue, starting after the ticket `cursor` if one is given. */
-export function getIssuedTicketsQuery(userId, cursor) {
+/** The valid tickets in order of issue. */
+export function getIssuedTicketsQuery(userId) {
   return {
+    key: 'issuedTickets',
     collection: 'tickets',
     where: [
       ['userId', '==', userId],
       ['state', '==', 'valid'],
     ],
     orderBy: ['createdAt', 'asc'],
-    after: cursor,
     limit: 6,
   };
 }

@@ -1,31 +1,19 @@
-import { getNewestCodeQuery, STORED_CODES_ENTRY } from '../../../api/queries/content';
-import { useCacheEntry, useQuery } from '../../../hooks/use-query';
-import { useRuntime, useUserId } from '../../../hooks/use-runtime';
-import { downloadCodes, listDownloadedCodes } from './stored-codes';
+import { getIssuedCodesQuery, SAVED_CODES_ENTRY } from '../../../api/queries/content';
+import { useCacheEntry } from '../../../hooks/use-query';
+import { useUserId } from '../../../hooks/use-runtime';
+import { useRecordDownload } from '../use-record-download';
 
-/**
- * Returns every code of the user, like useQuery. It listens to the newest code, which costs one
- * read, and downloads the missing ones whenever that code is not on the phone.
- */
+/** Adds `codes` to those on this phone, which are sorted newest first. */
+export function saveCodes(cache, codes) {
+  const savedCodes = cache.getData(SAVED_CODES_ENTRY) ?? [];
+  const codesById = new Map([...savedCodes, ...codes].map((code) => [code.id, code]));
+  const sortedCodes = [...codesById.values()].sort((a, b) => b.purchasedAt - a.purchasedAt);
+  cache.setData(SAVED_CODES_ENTRY, sortedCodes);
+}
+
+/** Downloads the user's new codes, and returns all of them as useQuery does. */
 export function useMyCodes() {
-  const runtime = useRuntime();
-  const userId = useUserId();
-  const newestQuery = useQuery(getNewestCodeQuery(userId), { isLive: true });
-  const storedCodes = useCacheEntry(STORED_CODES_ENTRY).data;
-
-  const newestCode = newestQuery.data?.[0];
-  const isCodeMissing =
-    newestCode && !listDownloadedCodes(storedCodes).some(({ id }) => id === newestCode.id);
-  const download = useQuery(
-    isCodeMissing
-      ? { ...STORED_CODES_ENTRY, loadData: () => downloadCodes(runtime, userId) }
-      : null,
-  );
-
-  return {
-    data: storedCodes ?? newestQuery.data,
-    fetchedAt: newestQuery.fetchedAt,
-    error: download.error ?? newestQuery.error,
-    refresh: () => Promise.all([newestQuery.refresh(), download.refresh()]),
-  };
+  const download = useRecordDownload(getIssuedCodesQuery(useUserId()), saveCodes);
+  const { data, fetchedAt } = useCacheEntry(SAVED_CODES_ENTRY);
+  return { data, fetchedAt, ...download };
 }

@@ -10,7 +10,7 @@ import { usePagedQuery } from '../../../hooks/use-paged-query';
 import { useRuntime, useUserId } from '../../../hooks/use-runtime';
 import PurchaseCard from './purchase-card';
 import { groupPurchases } from './ticket-records';
-import { useSavedTickets, useTicketDownload } from './use-saved-tickets';
+import { useSavedTickets, useScheduleUpdate, useTicketDownload } from './use-saved-tickets';
 
 function createSection(heading, purchases) {
   return purchases.length > 0 ? [{ id: heading, heading }, ...purchases] : [];
@@ -36,6 +36,7 @@ export default function MyTicketsScreen({ navigation }) {
   const query = usePagedQuery(getTicketsQuery(useUserId()));
   const tickets = useSavedTickets(query.data);
   useTicketDownload();
+  useScheduleUpdate(tickets);
 
   const { upcoming, past } = groupPurchases(tickets, clock.now());
   const rows = [

@@ -4,7 +4,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventQuery } from '../../../api/queries/shop';
 import FlexBox from '../../../components/ui/flex-box';
 import IconButton from '../../../components/ui/icon-button';
 import NoticeBanner from '../../../components/ui/notice-banner';
@@ -13,10 +12,10 @@ import SoundRings from '../../../components/ui/sound-rings';
 import StyledText from '../../../components/ui/styled-text';
 import ThemedIcon from '../../../components/ui/themed-icon';
 import { useAction } from '../../../hooks/use-action';
-import { useQuery } from '../../../hooks/use-query';
 import { useRuntime } from '../../../hooks/use-runtime';
 import TicketCard from './ticket-card';
 import TicketPager from './ticket-pager';
+import { useScheduleUpdate } from './use-saved-tickets';
 
 /** Shows the `tickets` of one purchase, one at a time, starting with the first valid one. */
 export default function TicketViewer({ tickets }) {
@@ -28,10 +27,7 @@ export default function TicketViewer({ tickets }) {
   );
   const ticket = tickets.find(({ id }) => id === ticketId);
   const isValid = ticket.state === 'valid';
-
-  // A ticket holds the date and venue at purchase, and the organizer can change both.
-  const { startsAt, venue } = useQuery(getEventQuery(ticket.eventId)).data ?? ticket;
-  const isRescheduled = startsAt !== ticket.startsAt || venue !== ticket.venue;
+  useScheduleUpdate(tickets);
 
   const pager = tickets.length > 1 && (
     <TicketPager tickets={tickets} ticket={ticket} onSelect={setTicketId} />
@@ -52,12 +48,12 @@ export default function TicketViewer({ tickets }) {
       {sharing.error && (
         <NoticeBanner tone="error">{t`The ticket could not be shared. Try again.`}</NoticeBanner>
       )}
-      {isValid && isRescheduled && (
+      {isValid && ticket.isRescheduled && (
         <NoticeBanner tone="warning" title={t`The date or venue has changed.`}>
           {t`Your ticket is still valid.`}
         </NoticeBanner>
       )}
-      <TicketCard ref={cardRef} ticket={{ ...ticket, startsAt, venue }} />
+      <TicketCard ref={cardRef} ticket={ticket} />
       {isValid && (
         <FlexBox isRow gap="sm" justify="center">
           <ThemedIcon icon={WifiOff} color="onHeaderSecondary" size={16} />

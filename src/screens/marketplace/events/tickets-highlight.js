@@ -4,14 +4,15 @@ import { createTicketRecords } from '@tama/functions/domain/events';
 import Ticket from 'lucide-react-native/icons/ticket';
 
 import PurchaseLink from '../purchase-link';
-import { useSavedTickets } from './use-saved-tickets';
+import { useSavedTickets, useTicketDownload } from './use-saved-tickets';
 
-/** Links a receipt to its tickets. It saves new ones from the Transaction, with no further request. */
+/** Links a receipt to its tickets. New ones are saved from the Transaction, without waiting for a read. */
 export default function TicketsHighlight({ transaction, isNew }) {
   const navigation = useNavigation();
   const { imageUrl, quantity, qrPayloads } = transaction.details;
   // The tickets of an older purchase may have been used since, which only the server knows.
   useSavedTickets(isNew ? createTicketRecords(transaction, qrPayloads) : []);
+  useTicketDownload();
   return (
     <PurchaseLink
       imageUrl={imageUrl}

@@ -1,34 +1,32 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import {
+  getEventQuery,
   getIssuedTicketsQuery,
   SAVED_TICKETS_ENTRY,
-  TICKET_CURSOR_ENTRY,
 } from '../../../api/queries/shop';
-import { useAction } from '../../../hooks/use-action';
-import { useCacheEntry, useIsScreenActive } from '../../../hooks/use-query';
-import { useIsOnline, useRuntime, useUserId } from '../../../hooks/use-runtime';
-import { mergeTickets } from './ticket-records';
+import { useCacheEntry, useQuery } from '../../../hooks/use-query';
+import { useRuntime, useUserId } from '../../../hooks/use-runtime';
+import { useRecordDownload } from '../use-record-download';
+import {
+  applyEventSchedules,
+  listOpenEventIds,
+  mergeTickets,
+  pruneTickets,
+} from './ticket-records';
 
-function saveTickets(cache, tickets) {
+function updateSavedTickets(cache, updateTickets) {
   const savedTickets = cache.getData(SAVED_TICKETS_ENTRY) ?? [];
-  const ownTickets = tickets.filter(({ userId }) => userId === cache.getState().ownerId);
-  const mergedTickets = mergeTickets(savedTickets, ownTickets);
-  if (mergedTickets !== savedTickets) cache.setData(SAVED_TICKETS_ENTRY, mergedTickets);
+  const tickets = pruneTickets(updateTickets(savedTickets));
+  // A write renders useSavedTickets again, which would repeat an unconditional write forever.
+  const hasChanged = JSON.stringify(tickets) !== JSON.stringify(savedTickets);
+  if (hasChanged) cache.setData(SAVED_TICKETS_ENTRY, tickets);
 }
 
-/** Saves every valid ticket that was issued after the stored cursor, one page at a time. */
-async function downloadNewTickets({ api, cache }, userId) {
-  let hasNextPage = true;
-  while (hasNextPage) {
-    const descriptor = getIssuedTicketsQuery(userId, cache.getData(TICKET_CURSOR_ENTRY));
-    const page = await api.fetchQuery(descriptor);
-    if (page.length === 0 || cache.getState().ownerId !== userId) return;
-    saveTickets(cache, page);
-    const { id, createdAt } = page.at(-1);
-    cache.setData(TICKET_CURSOR_ENTRY, { id, createdAt });
-    hasNextPage = page.length === descriptor.limit;
-  }
+function saveTickets(cache, tickets) {
+  const ownTickets = tickets.filter(({ userId }) => userId === cache.getState().ownerId);
+  if (ownTickets.length === 0) return;
+  updateSavedTickets(cache, (savedTickets) => mergeTickets(savedTickets, ownTickets));
 }
 
 /** Saves `receivedTickets` for offline use, and returns them with the other tickets on this phone. */
@@ -39,20 +37,22 @@ export function useSavedTickets(receivedTickets = []) {
   return mergeTickets(savedTickets, receivedTickets);
 }
 
-/**
- * Downloads new tickets whenever the calling screen is active and online. With none to download,
- * that costs one read. Returns `{ error, refresh }`, as a query does.
- */
+/** Saves the user's new valid tickets while the calling screen is active. */
 export function useTicketDownload() {
-  const runtime = useRuntime();
-  const userId = useUserId();
-  const isActive = useIsScreenActive();
-  const isOnline = useIsOnline();
-  const download = useAction(() => downloadNewTickets(runtime, userId));
+  return useRecordDownload(getIssuedTicketsQuery(useUserId()), saveTickets);
+}
 
-  const startDownload = useEffectEvent(() => download.run());
-  useEffect(() => {
-    if (isActive && isOnline) startDownload();
-  }, [isActive, isOnline]);
-  return { error: download.error, refresh: download.run };
+/** Reads the events of `tickets` while the screen is active, and saves any new date or venue. */
+export function useScheduleUpdate(tickets) {
+  const { api, cache, clock } = useRuntime();
+  const eventIds = listOpenEventIds(tickets, clock.now());
+
+  async function updateSchedules() {
+    const events = await Promise.all(eventIds.map((id) => api.fetchQuery(getEventQuery(id))));
+    updateSavedTickets(cache, (savedTickets) => applyEventSchedules(savedTickets, events));
+    return eventIds;
+  }
+  useQuery(
+    eventIds.length > 0 ? { key: `schedules:${eventIds}`, loadData: updateSchedules } : null,
+  );
 }
