@@ -203,6 +203,21 @@ describe('a ticket', () => {
     expect(await screen.findByLabelText('Venue: Stade')).toBeOnTheScreen();
   });
 
+  test('is listed offline with the new date of an event that was postponed', async () => {
+    const user = await createBuyer();
+    await runAction('buyTickets', { userId: user.id, eventId: 'nuit-du-zouglou' });
+    const startsAt = Date.UTC(2040, 2, 3, 21);
+    await runAction('setDocument', { path: 'events/nuit-du-zouglou', data: { startsAt } });
+    const app = await openMarketplace(user);
+    await pressButton('My tickets · 1');
+    await screen.findByText('New date or venue');
+
+    await restartOffline(app);
+    await pressButton('My tickets · 1');
+
+    expect(await screen.findByRole('button', { name: /Sat 3 Mar · 21:00/ })).toBeOnTheScreen();
+  });
+
   test('can be shared as an image', async () => {
     const { phone } = await openOwnTicket();
 

@@ -95,6 +95,31 @@ export async function captureLifestyleNarrow(driver) {
   await saveScreenshot('lifestyle-playlist-320-dark-en');
 }
 
+export async function captureLoadErrors(driver) {
+  const { actions, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
+  const areaNames = {
+    codes: 'Mes codes',
+    ecards: 'Jeux et e-cartes',
+    scores: 'Scores',
+    tv: 'TV et VOD',
+  };
+  await actions.setReadsDenied({ isDenied: true });
+  try {
+    await driver.launchApp({ user: users.koffi });
+    await openTab('Marché');
+    await waitForText('Actualisation impossible');
+    await saveScreenshot('state-error-tab');
+    for (const [fileName, areaName] of Object.entries(areaNames)) {
+      await pressButton(areaName);
+      await waitForText('Chargement impossible');
+      await saveScreenshot(`state-error-${fileName}`);
+      await pressButton('Retour');
+    }
+  } finally {
+    await actions.setReadsDenied({ isDenied: false });
+  }
+}
+
 export async function captureLoadingAndOffline(driver) {
   const { launchApp, openTab, pressButton, saveScreenshot, setConnected, users } = driver;
   const page = await launchApp({ user: users.awa });
@@ -133,6 +158,14 @@ export async function captureScoresNarrow(driver) {
   await waitForText(home);
   await setConnected(false);
   await saveScreenshot('scores-offline-320-dark-en');
+}
+
+export async function captureScoresWithoutLiveMatch(driver) {
+  const { actions, saveScreenshot, waitForText } = driver;
+  await actions.finishLiveMatches();
+  await openArea(driver, 'Scores');
+  await waitForText('Aucun match en direct');
+  await saveScreenshot('scores-empty');
 }
 
 export async function captureTv(driver) {

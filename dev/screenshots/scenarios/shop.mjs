@@ -1,3 +1,5 @@
+import { DAY_MS } from '../../../functions/src/domain/time.js';
+
 const LONG_TITLE = 'Grand Festival International des Musiques Urbaines d’Abidjan';
 
 async function openMarketplace({ launchApp, openTab }, options) {
@@ -195,6 +197,20 @@ export async function captureTicketPurchase(driver) {
   await pressButton('Concerts');
   await pressButton(/Épuisé$/);
   await saveScreenshot('event-sold-out');
+}
+
+export async function captureTicketRescheduling(driver) {
+  const { actions, pressButton, saveScreenshot, waitForText } = driver;
+  const user = await actions.createUser({ walletXof: 50_000 });
+  const { details } = await actions.buyTickets({ userId: user.id, eventId: 'nuit-du-zouglou' });
+  const startsAt = details.startsAt + 7 * DAY_MS;
+  await actions.setDocument({ path: 'events/nuit-du-zouglou', data: { startsAt } });
+  await openMarketplace(driver, { user });
+  await pressButton(/^Mes billets/);
+  await waitForText('Date ou lieu modifié');
+  await saveScreenshot('tickets-rescheduled');
+  await pressButton(/Valide$/);
+  await saveScreenshot('ticket-rescheduled');
 }
 
 export async function captureWidth320(driver) {

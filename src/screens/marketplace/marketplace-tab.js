@@ -8,9 +8,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Tv from 'lucide-react-native/icons/tv';
 
 import { getEventsQuery, getFeaturedEventQuery, getOffersQuery } from '../../api/queries/shop';
-import ChoicePills from '../../components/ui/choice-pills';
 import ScreenLayout from '../../components/ui/screen-layout';
-import SectionTitle from '../../components/ui/section-title';
 import SkeletonBlock from '../../components/ui/skeleton-block';
 import TileGrid from '../../components/ui/tile-grid';
 import { RADIUS } from '../../constants/design-tokens';
@@ -18,24 +16,17 @@ import { useQuery } from '../../hooks/use-query';
 import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
 import AccountNotices from '../home/account-notices';
 import HomeHeader from '../home/home-header';
-import CardRow from './card-row';
+import CardCarousel from './card-carousel';
 import CardSkeleton from './card-skeleton';
 import EventTile from './events/event-tile';
 import FeaturedEvent, { FEATURED_EVENT_HEIGHT } from './events/featured-event';
 import { isUsableTicket } from './events/ticket-records';
 import { useSavedTickets, useTicketDownload } from './events/use-saved-tickets';
+import PurchaseShortcuts from './purchase-shortcuts';
 import LiveScoresSection from './scores/live-scores-section';
 import ProductCard from './store/product-card';
 
 const OFFER_CARD_STYLE = { width: 148 };
-
-function listShortcuts(ticketCount) {
-  return [
-    { value: 'MyTickets', label: ticketCount > 0 ? t`My tickets · ${ticketCount}` : t`My tickets` },
-    { value: 'MyCodes', label: t`My codes` },
-    { value: 'MyOrders', label: t`My orders` },
-  ];
-}
 
 export default function MarketplaceTab({ navigation }) {
   const nowMs = useRuntime().clock.now();
@@ -75,35 +66,23 @@ export default function MarketplaceTab({ navigation }) {
         featuredEvent && <FeaturedEvent event={featuredEvent} />
       )}
       <TileGrid tiles={tiles} columnCount={3} />
-      <ChoicePills options={listShortcuts(ticketCount)} onChange={navigation.navigate} />
+      <PurchaseShortcuts ticketCount={ticketCount} />
       <LiveScoresSection />
       {isLoading(offers) && <CardSkeleton columnCount={2} imageHeight={148} />}
-      {offers.data?.length > 0 && (
-        <>
-          <SectionTitle
-            title={t`Current offers`}
-            action={{ label: t`See all`, onPress: openScreen('Store', { filter: 'offers' }) }}
-          />
-          <CardRow>
-            {offers.data.map((product) => (
-              <ProductCard key={product.id} product={product} style={OFFER_CARD_STYLE} />
-            ))}
-          </CardRow>
-        </>
-      )}
-      {otherEvents.length > 0 && (
-        <>
-          <SectionTitle
-            title={t`Going out`}
-            action={{ label: t`See all`, onPress: openScreen('Events') }}
-          />
-          <CardRow>
-            {otherEvents.map((event) => (
-              <EventTile key={event.id} event={event} />
-            ))}
-          </CardRow>
-        </>
-      )}
+      <CardCarousel
+        title={t`Current offers`}
+        action={{ label: t`See all`, onPress: openScreen('Store', { filter: 'offers' }) }}
+        items={offers.data}
+        renderCard={(product) => (
+          <ProductCard key={product.id} product={product} style={OFFER_CARD_STYLE} />
+        )}
+      />
+      <CardCarousel
+        title={t`Going out`}
+        action={{ label: t`See all`, onPress: openScreen('Events') }}
+        items={otherEvents}
+        renderCard={(event) => <EventTile key={event.id} event={event} />}
+      />
     </ScreenLayout>
   );
 }

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
+import { formatDateTime } from '../../utils/format-dates';
 import { formatXof, localizeText } from '../../utils/format-values';
 import TicketsHighlight from './events/tickets-highlight';
 import OrderHighlight from './store/order-highlight';
@@ -12,6 +13,7 @@ export default {
       plural(quantity, { one: 'Your ticket is ready', other: 'Your # tickets are ready' }),
     getRows: ({ details }) => [
       { label: t`Event`, value: localizeText(details.title) },
+      { label: t`Event date`, value: formatDateTime(details.startsAt) },
       { label: t`Tickets`, value: `${details.quantity} × ${localizeText(details.tierName)}` },
     ],
     PrivateHighlight: TicketsHighlight,

@@ -29,8 +29,14 @@ function publishMatch({ simulator }, fields) {
   return simulator.scores.publishMatches([match]);
 }
 
+/** Ends each live match at its current score. */
+async function finishLiveMatches({ context }) {
+  const { docs } = await context.db.collection('matches').where('state', '==', 'live').get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ state: 'finished', minute: null })));
+}
+
 export default {
-  actions: { buyEcard, subscribeTv, playMatches, publishMatch },
+  actions: { buyEcard, subscribeTv, finishLiveMatches, playMatches, publishMatch },
   createCatalog,
   tick: playMatches,
 

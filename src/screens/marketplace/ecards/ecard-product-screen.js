@@ -3,7 +3,6 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 
 import { getEcardProductQuery } from '../../../api/queries/content';
-import ArtworkHero from '../../../components/artwork-hero';
 import ConnectionNotice from '../../../components/connection-notice';
 import ActionButton from '../../../components/ui/action-button';
 import FlexBox from '../../../components/ui/flex-box';
@@ -12,11 +11,18 @@ import ListRow from '../../../components/ui/list-row';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import SectionTitle from '../../../components/ui/section-title';
 import StyledText from '../../../components/ui/styled-text';
+import { useBalanceQuery } from '../../../hooks/use-account';
 import { useQuery } from '../../../hooks/use-query';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { formatXof, localizeText } from '../../../utils/format-values';
-import DenominationOption from './denomination-option';
+import ArtworkHero from '../artwork-hero';
+import PriceOption from '../price-option';
 import { ECARD_CATEGORIES } from './ecard-categories';
+
+function getDenominationName({ denominationXof, label }) {
+  const amount = formatXof(denominationXof);
+  return label ? localizeText(label) : t`${amount} card`;
+}
 
 function createEcardIntent(product, { denominationXof, label }) {
   return {
@@ -39,11 +45,14 @@ export default function EcardProductScreen({ route }) {
   const isOnline = useIsOnline();
   const query = useQuery(getEcardProductQuery(route.params.product.id), { isLive: true });
   const [selectedXof, setSelectedXof] = useState(null);
+  // The payment sheet checks the cached balance.
+  useBalanceQuery();
 
   const product = query.data ?? route.params.product;
+  const isOnSale = query.data !== null && product.isAvailable;
   const denominations = product.denominations.map((denomination) => ({
     ...denomination,
-    isAvailable: product.isAvailable && denomination.isAvailable,
+    isAvailable: isOnSale && denomination.isAvailable,
   }));
   const availableDenominations = denominations.filter(({ isAvailable }) => isAvailable);
   const selection =
@@ -72,9 +81,12 @@ export default function EcardProductScreen({ route }) {
       <SectionTitle title={t`Choose your card`} />
       <FlexBox gap="sm" role="radiogroup">
         {denominations.map((denomination) => (
-          <DenominationOption
+          <PriceOption
             key={denomination.denominationXof}
-            denomination={denomination}
+            name={getDenominationName(denomination)}
+            priceXof={denomination.denominationXof}
+            availability={denomination.isAvailable ? null : t`Sold out`}
+            isDisabled={!denomination.isAvailable}
             isSelected={denomination === selection}
             onSelect={() => setSelectedXof(denomination.denominationXof)}
           />

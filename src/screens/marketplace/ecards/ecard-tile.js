@@ -1,24 +1,21 @@
-import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
-import ArtworkCard from '../../../components/artwork-card';
 import StyledText from '../../../components/ui/styled-text';
-import { formatXof } from '../../../utils/format-values';
+import ArtworkCard from '../artwork-card';
+import { formatLowestPrice } from '../price-labels';
 import { ECARD_CATEGORIES } from './ecard-categories';
 
-function describePrice({ denominations }) {
+function getLowestPrice({ denominations }) {
   const amountsXof = denominations
     .filter(({ isAvailable }) => isAvailable)
     .map(({ denominationXof }) => denominationXof);
-  if (amountsXof.length === 0) return t`Sold out`;
-  const price = formatXof(Math.min(...amountsXof));
-  return t`From ${price}`;
+  return amountsXof.length > 0 ? Math.min(...amountsXof) : null;
 }
 
 export default function EcardTile({ product, style }) {
   const navigation = useNavigation();
   const { icon, getLabel } = ECARD_CATEGORIES[product.category];
-  const price = describePrice(product);
+  const price = formatLowestPrice(getLowestPrice(product));
   return (
     <ArtworkCard
       label={`${product.name}, ${price}`}

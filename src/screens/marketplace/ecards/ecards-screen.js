@@ -6,16 +6,16 @@ import { StyleSheet } from 'react-native';
 
 import { getEcardProductsQuery } from '../../../api/queries/content';
 import QueryList from '../../../components/query-list';
-import ActionButton from '../../../components/ui/action-button';
 import ChoicePills from '../../../components/ui/choice-pills';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import { SPACE } from '../../../constants/design-tokens';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
 import CardSkeleton from '../card-skeleton';
+import HeaderLink from '../header-link';
 import { ECARD_CATEGORIES } from './ecard-categories';
 import EcardTile from './ecard-tile';
 
-export default function EcardsScreen({ navigation }) {
+export default function EcardsScreen() {
   const [category, setCategory] = useState(null);
   const query = usePagedQuery(getEcardProductsQuery(category));
 
@@ -34,18 +34,10 @@ export default function EcardsScreen({ navigation }) {
       ? { label: t`See all e-cards`, onPress: () => setCategory(null) }
       : { label: t`Try again`, onPress: query.refresh },
   };
-  const myCodesButton = (
-    <ActionButton
-      variant="link"
-      icon={KeyRound}
-      label={t`My codes`}
-      onPress={() => navigation.navigate('MyCodes')}
-      style={styles.myCodes}
-    />
-  );
+  const myCodesLink = <HeaderLink icon={KeyRound} label={t`My codes`} routeName="MyCodes" />;
 
   return (
-    <ScreenLayout variant="list" title={t`Games & e-cards`} headerAction={myCodesButton}>
+    <ScreenLayout variant="list" title={t`Games & e-cards`} headerAction={myCodesLink}>
       <QueryList
         query={query}
         numColumns={2}
@@ -64,7 +56,6 @@ export default function EcardsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  myCodes: { marginHorizontal: SPACE.sm },
   tile: { flexGrow: 1, marginBottom: SPACE.md },
   leftTile: { marginRight: SPACE.md / 2 },
   rightTile: { marginLeft: SPACE.md / 2 },

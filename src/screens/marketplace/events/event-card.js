@@ -1,16 +1,17 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { StyleSheet } from 'react-native';
 
 import FlexBox from '../../../components/ui/flex-box';
-import PressableArea from '../../../components/ui/pressable-area';
 import StatusPill from '../../../components/ui/status-pill';
 import StyledText from '../../../components/ui/styled-text';
 import ThemedIcon from '../../../components/ui/themed-icon';
-import { RADIUS, SPACE } from '../../../constants/design-tokens';
-import { createThemedStyles } from '../../../hooks/use-theme-tokens';
+import { SPACE } from '../../../constants/design-tokens';
 import { formatTime } from '../../../utils/format-dates';
 import { formatXof, localizeText } from '../../../utils/format-values';
+import PressableCard from '../pressable-card';
 import { describeEvent, formatEventDay } from './event-labels';
 import EventPoster from './event-poster';
 
@@ -24,26 +25,25 @@ function TierPill({ tier }) {
 /** An event in the list, with its date, venue and tiers. */
 export default function EventCard({ event }) {
   const navigation = useNavigation();
-  const styles = useStyles();
   const { startsAt, venue, locality, tiers } = event;
   return (
-    <PressableArea
+    <PressableCard
       label={describeEvent(event)}
       onPress={() => navigation.navigate('Event', { event })}
       style={styles.card}
     >
-      <EventPoster
-        event={event}
-        badge={`${formatEventDay(startsAt)} · ${formatTime(startsAt)}`}
-        style={styles.poster}
-      />
+      <EventPoster event={event} badge={formatEventDay(startsAt)} style={styles.poster} />
       <FlexBox gap="sm" style={styles.details}>
         <FlexBox isRow gap="sm">
           <ThemedIcon icon={MapPin} color="textSecondary" size={16} />
-          <StyledText variant="small" color="textSecondary" style={styles.venue}>
+          <FlexBox isFlexible>
             <StyledText variant="smallStrong">{venue}</StyledText>
-            {` · ${locality}`}
-          </StyledText>
+            <StyledText variant="small" color="textSecondary">
+              {locality}
+            </StyledText>
+          </FlexBox>
+          <ThemedIcon icon={Clock} color="textSecondary" size={16} />
+          <StyledText variant="smallStrong">{formatTime(startsAt)}</StyledText>
         </FlexBox>
         <FlexBox isRow style={styles.tiers}>
           {tiers.map((tier) => (
@@ -51,21 +51,13 @@ export default function EventCard({ event }) {
           ))}
         </FlexBox>
       </FlexBox>
-    </PressableArea>
+    </PressableCard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    marginBottom: SPACE.lg,
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACE.lg },
   poster: { minHeight: 164 },
   details: { padding: SPACE.md },
-  venue: { flex: 1 },
   tiers: { flexWrap: 'wrap', gap: 6 },
-}));
+});

@@ -2,7 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { getLowestTicketPrice, getTierAvailability } from '@tama/functions/domain/events';
 
 import { formatInstant } from '../../../utils/format-dates';
-import { formatXof, localizeText } from '../../../utils/format-values';
+import { localizeText } from '../../../utils/format-values';
+import { formatLowestPrice } from '../price-labels';
 
 export const EVENT_CATEGORY_LABELS = {
   festival: () => t`Festivals`,
@@ -23,10 +24,7 @@ export function formatEventDay(timeMs, { isLong } = {}) {
 }
 
 export function describeLowestPrice(event) {
-  const priceXof = getLowestTicketPrice(event);
-  if (priceXof === null) return t`Sold out`;
-  const price = formatXof(priceXof);
-  return t`From ${price}`;
+  return formatLowestPrice(getLowestTicketPrice(event));
 }
 
 export function describeAvailability(tier) {

@@ -27,6 +27,7 @@ export default function EventPoster({
         <StyledText
           variant={title.length > LONG_TITLE_LENGTH ? 'title' : titleVariant}
           color="onHeader"
+          maxFontSizeMultiplier={1.3}
         >
           {title}
         </StyledText>
@@ -42,5 +43,5 @@ export default function EventPoster({
 
 const styles = StyleSheet.create({
   // The artwork's motif takes the right side.
-  text: { width: '56%', marginTop: 'auto', padding: SPACE.lg, paddingRight: 0 },
+  text: { width: '50%', marginTop: 'auto', padding: SPACE.lg, paddingRight: 0 },
 });

@@ -21,10 +21,10 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { getErrorMessage } from '../../../utils/error-messages';
 import { formatTime } from '../../../utils/format-dates';
 import { localizeText } from '../../../utils/format-values';
-import { formatEventDay } from './event-labels';
+import PriceOption from '../price-option';
+import { describeAvailability, formatEventDay } from './event-labels';
 import EventPoster from './event-poster';
 import TicketPurchaseBar from './ticket-purchase-bar';
-import TierOption from './tier-option';
 
 /** Returns the reason why no tier of `event` can be bought, or null. */
 function getClosureReason({ event, isDeleted, nowMs }) {
@@ -78,11 +78,13 @@ export default function EventScreen({ route }) {
       <SectionTitle title={t`Tickets`} />
       <FlexBox gap="sm" role="radiogroup">
         {event.tiers.map((tier) => (
-          <TierOption
+          <PriceOption
             key={tier.id}
-            tier={tier}
+            name={localizeText(tier.name)}
+            priceXof={tier.priceXof}
+            availability={closureReason ? null : describeAvailability(tier)}
             isSelected={tier === selectedTier}
-            isClosed={Boolean(closureReason)}
+            isDisabled={!availableTiers.includes(tier)}
             onSelect={() => setTierId(tier.id)}
           />
         ))}

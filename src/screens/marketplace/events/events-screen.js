@@ -6,13 +6,12 @@ import { useState } from 'react';
 
 import { getEventsQuery } from '../../../api/queries/shop';
 import QueryList from '../../../components/query-list';
-import ActionButton from '../../../components/ui/action-button';
 import ChoicePills from '../../../components/ui/choice-pills';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import { SPACE } from '../../../constants/design-tokens';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
 import { useRuntime } from '../../../hooks/use-runtime';
 import CardSkeleton from '../card-skeleton';
+import HeaderLink from '../header-link';
 import EventCard from './event-card';
 import { EVENT_CATEGORY_LABELS } from './event-labels';
 
@@ -33,15 +32,7 @@ export default function EventsScreen({ navigation }) {
       ? { label: t`See all events`, onPress: () => setCategory(null) }
       : { label: t`Back to the marketplace`, onPress: navigation.goBack },
   };
-  const ticketsLink = (
-    <ActionButton
-      variant="link"
-      icon={Ticket}
-      label={t`My tickets`}
-      onPress={() => navigation.navigate('MyTickets')}
-      style={{ marginRight: SPACE.sm }}
-    />
-  );
+  const ticketsLink = <HeaderLink icon={Ticket} label={t`My tickets`} routeName="MyTickets" />;
 
   return (
     <ScreenLayout variant="list" title={t`Events`} headerAction={ticketsLink}>

@@ -1,17 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import Ticket from 'lucide-react-native/icons/ticket';
+import { StyleSheet } from 'react-native';
 
 import CatalogImage from '../../../components/catalog-image';
 import FlexBox from '../../../components/ui/flex-box';
-import PressableArea from '../../../components/ui/pressable-area';
 import StatusPill from '../../../components/ui/status-pill';
 import StyledText from '../../../components/ui/styled-text';
 import ThemedIcon from '../../../components/ui/themed-icon';
-import { RADIUS, SPACE } from '../../../constants/design-tokens';
-import { createThemedStyles } from '../../../hooks/use-theme-tokens';
+import { SPACE } from '../../../constants/design-tokens';
 import { formatTime } from '../../../utils/format-dates';
 import { localizeText } from '../../../utils/format-values';
+import PressableCard from '../pressable-card';
 import { formatEventDay, TICKET_STATES } from './event-labels';
 
 /** Returns `{ tone, label }` for each state among `tickets`, with a count if their states differ. */
@@ -26,14 +27,17 @@ function summarizeStates(tickets) {
 /** The tickets of one purchase in My tickets. */
 export default function PurchaseCard({ purchase: { id, tickets } }) {
   const navigation = useNavigation();
-  const styles = useStyles();
   const [{ title, startsAt, imageUrl, tierName, quantity }] = tickets;
   const date = `${formatEventDay(startsAt)} · ${formatTime(startsAt)}`;
   const seats = `${quantity} × ${localizeText(tierName)}`;
-  const states = summarizeStates(tickets);
+  const isRescheduled = tickets.some((ticket) => ticket.isRescheduled && ticket.state === 'valid');
+  const pills = [
+    ...(isRescheduled ? [{ tone: 'warning', label: t`New date or venue` }] : []),
+    ...summarizeStates(tickets),
+  ];
   return (
-    <PressableArea
-      label={[localizeText(title), date, seats, ...states.map(({ label }) => label)].join(', ')}
+    <PressableCard
+      label={[localizeText(title), date, seats, ...pills.map(({ label }) => label)].join(', ')}
       onPress={() => navigation.navigate('Ticket', { transactionId: id })}
       style={styles.card}
     >
@@ -51,29 +55,21 @@ export default function PurchaseCard({ purchase: { id, tickets } }) {
           {`${date}\n${seats}`}
         </StyledText>
         <FlexBox isRow justify="space-between">
-          <FlexBox isRow isFlexible gap="xs" style={styles.states}>
-            {states.map((state) => (
-              <StatusPill key={state.label} {...state} />
+          <FlexBox isRow isFlexible gap="xs" style={styles.pills}>
+            {pills.map((pill) => (
+              <StatusPill key={pill.label} {...pill} />
             ))}
           </FlexBox>
           {tickets.some(({ state }) => state === 'valid') && <ThemedIcon icon={QrCodeIcon} />}
         </FlexBox>
       </FlexBox>
-    </PressableArea>
+    </PressableCard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    marginBottom: SPACE.md,
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', marginBottom: SPACE.md },
   image: { width: 104 },
   details: { padding: SPACE.md },
-  states: { flexWrap: 'wrap' },
-}));
+  pills: { flexWrap: 'wrap' },
+});

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import ArtworkCard from '../../../components/artwork-card';
 import CatalogImage from '../../../components/catalog-image';
 import FlexBox from '../../../components/ui/flex-box';
 import PressableArea from '../../../components/ui/pressable-area';
 import StyledText from '../../../components/ui/styled-text';
 import { RADIUS, SPACE } from '../../../constants/design-tokens';
 import { localizeText } from '../../../utils/format-values';
+import ArtworkCard from '../artwork-card';
 import { ARTICLE_KINDS } from './article-kinds';
 import ArticleLabel from './article-label';
 

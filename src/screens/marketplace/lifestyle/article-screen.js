@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OPENED_ARTICLES_ENTRY } from '../../../api/queries/content';
-import ArtworkHero from '../../../components/artwork-hero';
 import ContactAvatar from '../../../components/ui/contact-avatar';
 import FlexBox from '../../../components/ui/flex-box';
 import ListRow from '../../../components/ui/list-row';
@@ -11,16 +9,18 @@ import StyledText from '../../../components/ui/styled-text';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { formatDate } from '../../../utils/format-dates';
 import { localizeText } from '../../../utils/format-values';
+import ArtworkHero from '../artwork-hero';
 import { ARTICLE_KINDS } from './article-kinds';
 import ArticleLabel from './article-label';
 import RecipeGuide from './recipe-guide';
+import { saveOpenedArticle } from './save-opened-article';
 import TrackList from './track-list';
 
 /** The reader. Route params: `article`, which is stored so that it opens again offline. */
 export default function ArticleScreen({ route }) {
   const { article } = route.params;
   const { cache } = useRuntime();
-  useEffect(() => cache.upsertRecord(OPENED_ARTICLES_ENTRY, article), [cache, article]);
+  useEffect(() => saveOpenedArticle(cache, article), [cache, article]);
 
   const { icon, tone } = ARTICLE_KINDS[article.kind];
   const paragraphs = localizeText(article.body).split('\n\n');

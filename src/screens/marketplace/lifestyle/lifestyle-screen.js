@@ -5,17 +5,16 @@ import { useState } from 'react';
 
 import { getArticlesQuery } from '../../../api/queries/content';
 import QueryList from '../../../components/query-list';
-import ActionButton from '../../../components/ui/action-button';
 import ChoicePills from '../../../components/ui/choice-pills';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import { SPACE } from '../../../constants/design-tokens';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
 import { useRuntime } from '../../../hooks/use-runtime';
 import CardSkeleton from '../card-skeleton';
+import HeaderLink from '../header-link';
 import { ARTICLE_KINDS } from './article-kinds';
 import ArticlePreview from './article-preview';
 
-export default function LifestyleScreen({ navigation }) {
+export default function LifestyleScreen() {
   const { clock } = useRuntime();
   const [kind, setKind] = useState(null);
   const query = usePagedQuery(getArticlesQuery(kind, clock.now()));
@@ -32,18 +31,12 @@ export default function LifestyleScreen({ navigation }) {
       ? { label: t`See all`, onPress: () => setKind(null) }
       : { label: t`Try again`, onPress: query.refresh },
   };
-  const openedArticlesButton = (
-    <ActionButton
-      variant="link"
-      icon={BookOpen}
-      label={t`Recently read`}
-      onPress={() => navigation.navigate('OpenedArticles')}
-      style={{ marginHorizontal: SPACE.sm }}
-    />
+  const openedArticlesLink = (
+    <HeaderLink icon={BookOpen} label={t`Recently read`} routeName="OpenedArticles" />
   );
 
   return (
-    <ScreenLayout variant="list" title={t`Lifestyle`} headerAction={openedArticlesButton}>
+    <ScreenLayout variant="list" title={t`Lifestyle`} headerAction={openedArticlesLink}>
       <QueryList
         query={query}
         header={<ChoicePills options={options} value={kind} onChange={setKind} />}

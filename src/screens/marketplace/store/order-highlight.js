@@ -19,7 +19,7 @@ export default function OrderHighlight({ transaction: { id, details }, isNew }) 
       icon={Package}
       title={t`Track my order`}
       subtitle={isNew ? describeExpectedDelivery(details.expectedDeliveryAt) : null}
-      onPress={() => navigation.navigate('Order', { orderId: id }, { pop: true })}
+      onPress={() => navigation.navigate('Order', { orderId: id }, { pop: true, merge: true })}
     />
   );
 }

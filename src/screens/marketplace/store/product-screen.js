@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { FREE_DELIVERY_MIN_XOF } from '@tama/functions/domain/delivery';
 import { MAX_ITEM_QUANTITY, MAX_ORDER_ITEM_COUNT } from '@tama/functions/domain/store';
-import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Truck from 'lucide-react-native/icons/truck';
@@ -23,6 +22,7 @@ import SurfaceCard from '../../../components/ui/surface-card';
 import { RADIUS } from '../../../constants/design-tokens';
 import { useQuery } from '../../../hooks/use-query';
 import { formatXof, localizeText } from '../../../utils/format-values';
+import HighlightList from '../highlight-list';
 import CartButton from './cart-button';
 import ProductImage from './product-image';
 import { CATEGORY_DETAILS, describeStock } from './product-labels';
@@ -96,14 +96,7 @@ export default function ProductScreen({ route }) {
         <ProductPrice product={product} variant="display" />
         <StyledText color="textSecondary">{localizeText(description)}</StyledText>
       </FlexBox>
-      <FlexBox gap="sm">
-        {highlights.map(localizeText).map((highlight) => (
-          <FlexBox key={highlight} isRow gap="sm">
-            <IconBadge icon={Check} tone="success" size={24} />
-            <StyledText style={styles.fill}>{highlight}</StyledText>
-          </FlexBox>
-        ))}
-      </FlexBox>
+      <HighlightList highlights={highlights} />
       <SurfaceCard isList>
         <ListRow
           leading={<IconBadge icon={Truck} />}

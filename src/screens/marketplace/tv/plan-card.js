@@ -1,11 +1,11 @@
 import Tv from 'lucide-react-native/icons/tv';
 import { StyleSheet } from 'react-native';
 
-import ArtworkCard from '../../../components/artwork-card';
 import StyledText from '../../../components/ui/styled-text';
 import { SPACE } from '../../../constants/design-tokens';
 import { formatXof, localizeText } from '../../../utils/format-values';
 import { formatDayCount } from '../../../utils/tv-labels';
+import ArtworkCard from '../artwork-card';
 
 export default function PlanCard({ plan, onPress }) {
   const name = localizeText(plan.name);

@@ -4,26 +4,26 @@ import {
   getNextTvPeriod,
   getTvSubscriptionState,
 } from '@tama/functions/domain/tv-subscription';
-import Check from 'lucide-react-native/icons/check';
 import Tv from 'lucide-react-native/icons/tv';
 import { useState } from 'react';
 
-import ArtworkHero from '../../../components/artwork-hero';
 import ConnectionNotice from '../../../components/connection-notice';
 import ErrorNotice from '../../../components/error-notice';
 import ActionButton from '../../../components/ui/action-button';
 import DetailRow from '../../../components/ui/detail-row';
 import FlexBox from '../../../components/ui/flex-box';
-import IconBadge from '../../../components/ui/icon-badge';
 import NoticeBanner from '../../../components/ui/notice-banner';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import StyledText from '../../../components/ui/styled-text';
 import SurfaceCard from '../../../components/ui/surface-card';
+import { useBalanceQuery } from '../../../hooks/use-account';
 import { useAction } from '../../../hooks/use-action';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { formatDate } from '../../../utils/format-dates';
 import { formatXof, localizeText } from '../../../utils/format-values';
 import { formatDayCount } from '../../../utils/tv-labels';
+import ArtworkHero from '../artwork-hero';
+import HighlightList from '../highlight-list';
 import { useTvSubscriptions } from './use-billing';
 
 /** The result of `billing.purchase`, for a Billing that opens no receipt of its own. */
@@ -55,6 +55,8 @@ export default function TvPlanScreen({ route }) {
   const { billing, clock } = useRuntime();
   const isOnline = useIsOnline();
   const subscriptions = useTvSubscriptions();
+  // The payment sheet checks the cached balance.
+  useBalanceQuery();
   const [outcome, setOutcome] = useState(null);
   const purchase = useAction(async () => {
     setOutcome(null);
@@ -91,16 +93,7 @@ export default function TvPlanScreen({ route }) {
         </StyledText>
         <StyledText color="textSecondary">{localizeText(plan.description)}</StyledText>
       </FlexBox>
-      <FlexBox gap="sm">
-        {plan.highlights.map(localizeText).map((highlight) => (
-          <FlexBox key={highlight} isRow gap="md">
-            <IconBadge icon={Check} tone="success" size={28} />
-            <StyledText variant="bodyStrong" style={{ flex: 1 }}>
-              {highlight}
-            </StyledText>
-          </FlexBox>
-        ))}
-      </FlexBox>
+      <HighlightList highlights={plan.highlights} />
       <SurfaceCard>
         {isActive && (
           <DetailRow label={t`Current end date`} value={formatDate(subscription.renewsAt)} />

@@ -9,9 +9,9 @@ import ScreenLayout from '../../../components/ui/screen-layout';
 import SectionTitle from '../../../components/ui/section-title';
 import SurfaceCard from '../../../components/ui/surface-card';
 import { useQuery } from '../../../hooks/use-query';
+import CardCarousel from '../card-carousel';
 import CardSkeleton from '../card-skeleton';
 import EcardTile from '../ecards/ecard-tile';
-import CardCarousel from './card-carousel';
 import PlanCard from './plan-card';
 import RestoreButton from './restore-button';
 import SubscriptionRow from './subscription-row';
@@ -74,7 +74,7 @@ export default function TvScreen({ navigation }) {
       </QueryContent>
       <CardCarousel
         title={t`Streaming e-cards`}
-        items={streamingCards.data ?? []}
+        items={streamingCards.data}
         renderCard={(product) => (
           <EcardTile key={product.id} product={product} style={styles.ecard} />
         )}

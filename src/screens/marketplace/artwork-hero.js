@@ -6,10 +6,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { SPACE, TOUCH_TARGET } from '../constants/design-tokens';
-import { useThemeTokens } from '../hooks/use-theme-tokens';
-import CatalogImage from './catalog-image';
-import IconButton from './ui/icon-button';
+import CatalogImage from '../../components/catalog-image';
+import IconButton from '../../components/ui/icon-button';
+import { SPACE, TOUCH_TARGET } from '../../constants/design-tokens';
+import { useThemeTokens } from '../../hooks/use-theme-tokens';
 
 const HEIGHT_RATIO = 0.56;
 const MAX_HEIGHT = 320;
