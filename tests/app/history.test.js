@@ -81,10 +81,10 @@ test('each filter has its own empty state', async () => {
     Transfers: 'No transfers yet',
     Payments: 'No shop payments yet',
     Bills: 'No bills paid yet',
-    'Airtime and passes': 'No airtime or passes yet',
+    'Airtime and data': 'No airtime or data yet',
     Deposits: 'No deposits yet',
     Loans: 'No loans yet',
-    Purchases: 'No purchases yet',
+    'Passes and purchases': 'No passes or purchases yet',
   };
   await openHistory(await createUser());
 

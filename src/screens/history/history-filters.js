@@ -62,14 +62,14 @@ export function listHistoryFilters() {
     },
     {
       value: 'line',
-      label: t`Airtime and passes`,
+      label: t`Airtime and data`,
       kinds: ['airtime', 'data'],
       empty: {
         icon: Smartphone,
-        title: t`No airtime or passes yet`,
-        message: t`Your top-ups, passes and gifts will appear here.`,
-        actionLabel: t`Buy a pass`,
-        routeName: 'Passes',
+        title: t`No airtime or data yet`,
+        message: t`The airtime and data that you buy, send or receive will appear here.`,
+        actionLabel: t`Top up a line`,
+        routeName: 'TopUp',
       },
     },
     {
@@ -98,14 +98,14 @@ export function listHistoryFilters() {
     },
     {
       value: 'purchases',
-      label: t`Purchases`,
+      label: t`Passes and purchases`,
       kinds: ['purchase'],
       empty: {
         icon: ShoppingBag,
-        title: t`No purchases yet`,
-        message: t`Your tickets, e-cards, subscriptions and orders will appear here.`,
-        actionLabel: t`Visit the store`,
-        routeName: 'Store',
+        title: t`No passes or purchases yet`,
+        message: t`Your passes, tickets, e-cards, subscriptions and orders will appear here.`,
+        actionLabel: t`Buy a pass`,
+        routeName: 'Passes',
       },
     },
   ];
