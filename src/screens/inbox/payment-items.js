@@ -10,13 +10,14 @@ import { getCounterpartyName } from '../../utils/transaction-labels';
 
 const WALLET_CREDIT_KINDS = ['bank_topup', 'loan_credit'];
 
-function formatValue({ amountXof, dataMb }) {
-  return dataMb ? formatDataVolume(dataMb) : formatXof(amountXof);
+/** Formats what the payer spent: francs, or the volume of a transfer from their own data. */
+function formatPaidValue({ amountXof, dataMb }) {
+  return amountXof === 0 && dataMb ? formatDataVolume(dataMb) : formatXof(amountXof);
 }
 
 function describeReceived(params) {
   const name = getCounterpartyName(params);
-  const value = formatValue(params);
+  const value = params.dataMb ? formatDataVolume(params.dataMb) : formatXof(params.amountXof);
   const gift = { icon: Gift, tone: 'success', text: t`From ${name}` };
   const money = { ...gift, icon: ArrowDownLeft };
   switch (params.kind) {
@@ -34,7 +35,7 @@ function describeReceived(params) {
 }
 
 function describeSettled(params) {
-  const subject = `${getCounterpartyName(params)} · ${formatValue(params)}`;
+  const subject = `${getCounterpartyName(params)} · ${formatPaidValue(params)}`;
   const isCredit = WALLET_CREDIT_KINDS.includes(params.kind);
   if (params.state === 'succeeded') {
     const title = isCredit ? t`Wallet credited` : t`Payment confirmed`;
@@ -46,7 +47,7 @@ function describeSettled(params) {
 
 function describeReversed(params) {
   const name = getCounterpartyName(params);
-  const value = formatValue(params);
+  const value = formatPaidValue(params);
   if (WALLET_CREDIT_KINDS.includes(params.kind)) {
     const text = t`${name} took this amount back from your wallet.`;
     return { icon: Undo2, tone: 'warning', title: t`Credit of ${value} reversed`, text };
@@ -57,7 +58,7 @@ function describeReversed(params) {
 
 function describeLateCharge(params) {
   const name = getCounterpartyName(params);
-  const value = formatValue(params);
+  const value = formatPaidValue(params);
   return {
     icon: Undo2,
     tone: 'primary',
