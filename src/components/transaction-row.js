@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
+import { useSavedContactName } from '../hooks/use-contacts';
 import { useRuntime } from '../hooks/use-runtime';
 import { formatTime, formatTimeOrDay } from '../utils/format-dates';
 import {
@@ -24,6 +25,16 @@ function getKindLabel({ kind, direction, operation }) {
   return TRANSACTION_KINDS[kind].getLabel();
 }
 
+/** The counterparty of outgoing airtime or data is a number, so the title names its line if it can. */
+function useRowTitle(transaction) {
+  const { kind, direction, counterpartyMsisdn, userMsisdn } = transaction;
+  const contactName = useSavedContactName(counterpartyMsisdn);
+  const isSentToLine = direction === 'out' && (kind === 'airtime' || kind === 'data');
+  if (!isSentToLine) return getCounterpartyName(transaction);
+  if (counterpartyMsisdn === userMsisdn) return t`My line`;
+  return contactName ?? getCounterpartyName(transaction);
+}
+
 /** A history row that opens its receipt. Under a day heading, `isDayShown` leaves only the time. */
 export default function TransactionRow({ transaction, isDayShown }) {
   const navigation = useNavigation();
@@ -31,7 +42,7 @@ export default function TransactionRow({ transaction, isDayShown }) {
   const { kind, direction, state, createdAt } = transaction;
   const isCredit = direction === 'in';
   const isVoid = state === 'failed' || state === 'reversed';
-  const name = getCounterpartyName(transaction);
+  const name = useRowTitle(transaction);
   const time = isDayShown ? formatTime(createdAt) : formatTimeOrDay(createdAt, clock.now());
   const subtitle = `${getKindLabel(transaction)} · ${time}`;
   const total = `${isCredit ? '+' : '−'}${formatTransactionTotal(transaction)}`;

@@ -56,3 +56,9 @@ export function useRecentRecipients() {
   }
   return [...recipients.values()].slice(0, MAX_RECENT_COUNT);
 }
+
+/** Returns the name of the saved Contact with `msisdn`, or undefined. It reads only the cache. */
+export function useSavedContactName(msisdn) {
+  const contacts = useCacheEntry(getContactsQuery(useUserId())).data;
+  return contacts?.find((contact) => contact.msisdn === msisdn)?.name;
+}

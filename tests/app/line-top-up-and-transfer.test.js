@@ -42,6 +42,15 @@ describe('top-up', () => {
     expect(await screen.findByLabelText('Airtime: 500 F')).toBeOnTheScreen();
   });
 
+  test('the history names a top-up of the user’s own number "My line"', async () => {
+    await buyAirtime(await openTopUp());
+    await pressButton('Done');
+
+    await openTab('Wallet');
+
+    expect(await screen.findByRole('button', { name: /^My line, Airtime/ })).toBeOnTheScreen();
+  });
+
   test('a data volume is bought for another line at its catalog price', async () => {
     const recipient = await createLineUser();
     const user = await openTopUp();
