@@ -12,7 +12,17 @@ export function useCachedBalance() {
   return useCacheEntry(getBalanceQuery(useUserId())).data;
 }
 
+/** Reports whether the user's number belongs to the operator. It is true until a read says otherwise. */
+export function useIsOperatorLine() {
+  return useCachedBalance()?.isOperatorLine !== false;
+}
+
 /** Listens to the Balance while the calling screen is active. */
 export function useBalanceQuery() {
   return useQuery(getBalanceQuery(useUserId()), { isLive: true });
+}
+
+/** Keeps the cached Balance current on a screen that opens the payment sheet, which checks it. */
+export function useBalanceSync() {
+  useBalanceQuery();
 }

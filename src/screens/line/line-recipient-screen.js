@@ -6,13 +6,13 @@ import RecipientPicker from '../../components/recipient-picker/recipient-picker'
 import IconBadge from '../../components/ui/icon-badge';
 import ListRow from '../../components/ui/list-row';
 import SurfaceCard from '../../components/ui/surface-card';
-import { useCachedBalance } from '../../hooks/use-account';
+import { useIsOperatorLine } from '../../hooks/use-account';
 import { useSession } from '../../hooks/use-runtime';
 
 /** Route params: `returnRoute`, whose `recipient` param becomes the choice, or null for the user. */
 export default function LineRecipientScreen({ navigation, route }) {
   const ownMsisdn = useSession((session) => session.msisdn);
-  const isOperatorLine = useCachedBalance()?.isOperatorLine !== false;
+  const isOperatorLine = useIsOperatorLine();
 
   function selectRecipient(person) {
     const recipient = person.msisdn === ownMsisdn ? null : person;

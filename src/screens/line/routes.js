@@ -1,3 +1,4 @@
+import { requireWallet } from '../wallet/require-wallet';
 import ConsumptionScreen from './consumption/consumption-screen';
 import LineRecipientScreen from './line-recipient-screen';
 import PassesScreen from './passes/passes-screen';
@@ -8,7 +9,7 @@ import TransferRecipientScreen from './transfer/transfer-recipient-screen';
 export default {
   Passes: PassesScreen,
   Consumption: ConsumptionScreen,
-  TopUp: TopUpScreen,
+  TopUp: requireWallet(TopUpScreen),
   LineRecipient: LineRecipientScreen,
   LineTransfer: TransferRecipientScreen,
   LineTransferAmount: TransferAmountScreen,

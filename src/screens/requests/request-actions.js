@@ -4,7 +4,7 @@ import { getTotalXof } from '@tama/functions/domain/fees';
 
 import SupportButton from '../../components/support-button';
 import ActionButton from '../../components/ui/action-button';
-import { useBalanceQuery } from '../../hooks/use-account';
+import { useBalanceSync } from '../../hooks/use-account';
 import { useLookup } from '../../hooks/use-lookup';
 import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
 import { formatXof } from '../../utils/format-values';
@@ -14,12 +14,12 @@ import { createRequestPaymentIntent, createReturnIntent } from './request-intent
 function AcceptButton({ label, intent, isLoading }) {
   const { payments } = useRuntime();
   const isOnline = useIsOnline();
-  // The review sheet predicts a shortfall from the cached balance.
-  useBalanceQuery();
+  useBalanceSync();
   return (
     <ActionButton
       label={label}
       isDisabled={!isOnline || isLoading}
+      isLoading={isLoading}
       onPress={() => payments.requestPayment(intent)}
     />
   );

@@ -8,7 +8,7 @@ import { getPassesQuery } from '../../../api/queries/line';
 import DayGroupedList from '../../../components/day-grouped-list';
 import ChoicePills from '../../../components/ui/choice-pills';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import { useCachedBalance } from '../../../hooks/use-account';
+import { useIsOperatorLine } from '../../../hooks/use-account';
 import { useQuery } from '../../../hooks/use-query';
 import OtherOperatorMessage from '../other-operator-message';
 import ConsumptionSkeleton from './consumption-skeleton';
@@ -64,7 +64,7 @@ function UsageList({ onOpenPasses }) {
 }
 
 export default function ConsumptionScreen({ navigation }) {
-  const isOperatorLine = useCachedBalance()?.isOperatorLine !== false;
+  const isOperatorLine = useIsOperatorLine();
   return (
     <ScreenLayout variant={isOperatorLine ? 'list' : 'scroll'} title={t`My consumption`}>
       {isOperatorLine ? (

@@ -9,7 +9,7 @@ import ChoicePills from '../../../components/ui/choice-pills';
 import FlexBox from '../../../components/ui/flex-box';
 import NoticeBanner from '../../../components/ui/notice-banner';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import { useCachedBalance } from '../../../hooks/use-account';
+import { useIsOperatorLine } from '../../../hooks/use-account';
 import { useQuery } from '../../../hooks/use-query';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { getErrorMessage } from '../../../utils/error-messages';
@@ -37,7 +37,7 @@ export default function PassesScreen({ navigation, route }) {
   const isOnline = useIsOnline();
   const nowMs = useCurrentTime();
   const catalog = useQuery(getPassesQuery());
-  const isOperatorLine = useCachedBalance()?.isOperatorLine !== false;
+  const isOperatorLine = useIsOperatorLine();
   const { buyPass, ussdSheet } = usePassPurchase(recipient);
   const [selectedCategory, setSelectedCategory] = useState(null);
 

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { getPassPrice } from '@tama/functions/domain/passes';
 import { useState } from 'react';
 
-import { useCachedBalance, useUser } from '../../../hooks/use-account';
+import { useIsOperatorLine, useUser } from '../../../hooks/use-account';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { localizeText } from '../../../utils/format-values';
 import { describeRecipient } from '../recipient-labels';
@@ -34,7 +34,7 @@ export function usePassPurchase(recipient) {
   const { clock, payments } = useRuntime();
   const isOnline = useIsOnline();
   const hasWallet = useUser()?.hasWallet !== false;
-  const isOperatorLine = useCachedBalance()?.isOperatorLine !== false;
+  const isOperatorLine = useIsOperatorLine();
   const [ussdPass, setUssdPass] = useState(null);
 
   function listFundingSources() {

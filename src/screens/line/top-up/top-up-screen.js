@@ -5,10 +5,9 @@ import { useState } from 'react';
 import AmountForm from '../../../components/amount-form';
 import ConnectionNotice from '../../../components/connection-notice';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import { useCachedBalance, useUser } from '../../../hooks/use-account';
+import { useIsOperatorLine } from '../../../hooks/use-account';
 import { useIsOnline, useRuntime, useSession } from '../../../hooks/use-runtime';
 import { formatDataVolume, formatXof } from '../../../utils/format-values';
-import NoWalletMessage from '../../wallet/no-wallet-message';
 import BalanceKindPills from '../balance-kind-pills';
 import ReceivingLineCard from '../receiving-line-card';
 import { describeRecipient } from '../recipient-labels';
@@ -38,8 +37,7 @@ export default function TopUpScreen({ route }) {
   const { payments } = useRuntime();
   const isOnline = useIsOnline();
   const ownMsisdn = useSession((session) => session.msisdn);
-  const hasWallet = useUser()?.hasWallet !== false;
-  const needsRecipient = useCachedBalance()?.isOperatorLine === false && !recipient;
+  const needsRecipient = !useIsOperatorLine() && !recipient;
   const [kind, setKind] = useState(initialKind);
   const title = t`Top up`;
 
@@ -65,14 +63,6 @@ export default function TopUpScreen({ route }) {
   function buyVolume({ id, dataMb, priceXof }) {
     const contents = { label: t`Data`, value: formatDataVolume(dataMb) };
     requestTopUp({ payload: { volumeId: id }, amountXof: priceXof, contents });
-  }
-
-  if (!hasWallet) {
-    return (
-      <ScreenLayout title={title}>
-        <NoWalletMessage />
-      </ScreenLayout>
-    );
   }
 
   const header = (

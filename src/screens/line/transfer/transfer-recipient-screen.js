@@ -2,12 +2,13 @@ import { t } from '@lingui/core/macro';
 
 import RecipientPicker from '../../../components/recipient-picker/recipient-picker';
 import ScreenLayout from '../../../components/ui/screen-layout';
-import { useCachedBalance } from '../../../hooks/use-account';
+import { useIsOperatorLine } from '../../../hooks/use-account';
 import OtherOperatorMessage from '../other-operator-message';
 
 export default function TransferRecipientScreen({ navigation }) {
+  const isOperatorLine = useIsOperatorLine();
   const title = t`Transfer airtime or data`;
-  if (useCachedBalance()?.isOperatorLine === false) {
+  if (!isOperatorLine) {
     return (
       <ScreenLayout title={title}>
         <OtherOperatorMessage

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import AmountForm from '../../../components/amount-form';
 import PayeeCard from '../../../components/payee-card';
-import { useBalanceQuery } from '../../../hooks/use-account';
+import { useBalanceSync } from '../../../hooks/use-account';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { BILL_CATEGORIES } from '../../../utils/bill-categories';
 import { formatXof, localizeText } from '../../../utils/format-values';
@@ -48,7 +48,7 @@ export default function BillerAmountScreen({ route }) {
   const minimum = formatXof(biller.minXof);
   const reference = formatReference(account.reference);
   const referenceLabel = localizeText(biller.referenceLabel);
-  useBalanceQuery();
+  useBalanceSync();
 
   return (
     <AmountForm

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import AmountForm from '../../../components/amount-form';
 import PayeeCard from '../../../components/payee-card';
-import { useBalanceQuery } from '../../../hooks/use-account';
+import { useBalanceSync } from '../../../hooks/use-account';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { getErrorMessage } from '../../../utils/error-messages';
 import { formatXof } from '../../../utils/format-values';
@@ -14,7 +14,7 @@ export default function InvoiceAmountScreen({ route }) {
   const { payments } = useRuntime();
   const { invoice } = route.params;
   const { invoiceId, dueXof } = invoice;
-  useBalanceQuery();
+  useBalanceSync();
 
   function findError(amountXof) {
     if (amountXof <= dueXof) return null;

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getRepaymentXof } from '@tama/functions/domain/lending-policy';
 
 import ActionButton from '../../../components/ui/action-button';
-import { useBalanceQuery } from '../../../hooks/use-account';
+import { useBalanceSync } from '../../../hooks/use-account';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { formatXof } from '../../../utils/format-values';
 import { createRepaymentIntent } from './loan-intents';
@@ -14,7 +14,7 @@ export default function RepayButton({ loan }) {
   const { payments } = useRuntime();
   const isOnline = useIsOnline();
   const amount = formatXof(getRepaymentXof(loan));
-  useBalanceQuery();
+  useBalanceSync();
 
   if (loan.repaymentId) {
     return (
