@@ -39,6 +39,22 @@ async function launchAsPayer({ ageMs } = {}) {
   return { awa, koffi, phone };
 }
 
+/** Delays the calls of `functionName` until the returned function is called. */
+function holdRequest(functionName) {
+  let releaseRequest;
+  const release = new Promise((resolve) => {
+    releaseRequest = resolve;
+  });
+  const sendRequest = globalThis.fetch;
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    if (String(url).endsWith(`/${functionName}`)) await release;
+    return sendRequest(url, options);
+  });
+  return releaseRequest;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 describe('a request for money', () => {
   test('is sent to a number and then waits for the answer', async () => {
     const { awa, koffi } = await createParties();
@@ -62,6 +78,22 @@ describe('a request for money', () => {
     await screen.findByText('You asked Awa Koné for');
 
     expect(await listDocuments('notifications', awa)).toHaveLength(1);
+  });
+
+  test('does not open its screen if the user went back before the reply', async () => {
+    const { awa, koffi } = await createParties();
+    await launchApp({ user: koffi });
+    const releaseRequest = holdRequest('requestMoney');
+    await submitRequest(awa, '2000');
+
+    await pressButton('Back');
+    await pressButton('Back');
+    releaseRequest();
+    await pressButton('My requests');
+    await pressButton('Sent');
+
+    expect(await screen.findByLabelText(/^Awa Koné, Money request/)).toBeOnTheScreen();
+    expect(screen.queryByText('You asked Awa Koné for')).toBeNull();
   });
 
   test('is refused for the fourth time in a day to one number', async () => {

@@ -78,7 +78,7 @@ export default function ReceiveScreen({ navigation }) {
       {sharing.error && (
         <NoticeBanner tone="error">{t`The code could not be shared. Try again.`}</NoticeBanner>
       )}
-      <FlexBox gap="lg" justify="center" style={styles.stage}>
+      <FlexBox gap="lg" justify="center" style={styles.codeArea}>
         <SoundRings size={RING_SIZE} style={styles.rings} />
         {user && <PersonalCodeCard ref={cardRef} user={user} amountXof={amountXof} />}
         <FlexBox isRow gap="sm" justify="center">
@@ -100,7 +100,7 @@ export default function ReceiveScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  codeArea: {
     flexGrow: 1,
     marginHorizontal: -SPACE.lg,
     paddingHorizontal: SPACE.lg,

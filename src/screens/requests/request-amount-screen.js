@@ -34,6 +34,7 @@ export default function RequestAmountScreen({ navigation, route }) {
     requestIdsRef.current[amountXof] = requestId;
     const payload = { requestId, payerMsisdn: msisdn, amountXof };
     const { id } = await callRequestFunction('requestMoney', payload);
+    if (!navigation.isFocused()) return;
     device.haptics.signalSuccess();
     resetToScreen(navigation, 'MoneyRequest', { moneyRequestId: id });
   });

@@ -14,7 +14,7 @@ import { formatXof } from '../../utils/format-values';
 function listRows(moneyRequest, { msisdn, isPayer, isReturn, state }) {
   const { amountXof, createdAt, expiresAt, sentAt, sendReference } = moneyRequest;
   const isOpen = state === 'open';
-  const fee = isReturn ? t`No fee` : formatXof(getSendFee(amountXof));
+  const fee = formatXof(isReturn ? 0 : getSendFee(amountXof));
   return [
     { label: t`Number`, value: formatMobileNumber(msisdn) },
     isReturn

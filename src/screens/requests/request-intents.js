@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { formatMobileNumber } from '@tama/functions/domain/mobile-number';
 
+import { formatXof } from '../../utils/format-values';
 import { createSendIntent } from '../send/create-send-intent';
 
 /** Returns the intent that pays a request of type 'payment'. It is a send to the requester. */
@@ -27,7 +28,7 @@ export function createReturnIntent({ id, requesterName, requesterMsisdn, amountX
       name: requesterName,
       subtitle: formatMobileNumber(requesterMsisdn),
       isPerson: true,
-      rows: [{ label: t`Fee`, value: t`No fee` }],
+      rows: [{ label: t`Fee`, value: formatXof(0) }],
       totalLabel: t`Total to return`,
     },
   };

@@ -13,6 +13,13 @@ import RequestHero from './request-hero';
 import { describeMoneyRequest } from './request-labels';
 import RequestNotice from './request-notice';
 
+const CLOSED_STATES = ['declined', 'cancelled'];
+
+/** A closed request stays closed, even if a snapshot of its earlier state arrives afterwards. */
+function selectLatestCopy(routeCopy, cachedCopy) {
+  return CLOSED_STATES.includes(routeCopy?.state) ? routeCopy : (cachedCopy ?? routeCopy);
+}
+
 function RequestDetails({ moneyRequest, query }) {
   const { clock } = useRuntime();
   // Renders again at the instant of expiry, which no server write announces.
@@ -33,7 +40,7 @@ function RequestDetails({ moneyRequest, query }) {
 /** Route params: `moneyRequestId`, and optionally the `moneyRequest` to show until it is read. */
 export default function RequestScreen({ route }) {
   const query = useQuery(getMoneyRequestQuery(route.params.moneyRequestId), { isLive: true });
-  const moneyRequest = query.data ?? route.params.moneyRequest;
+  const moneyRequest = selectLatestCopy(route.params.moneyRequest, query.data);
   if (moneyRequest) return <RequestDetails moneyRequest={moneyRequest} query={query} />;
   return (
     <ScreenLayout title={t`Money request`}>
