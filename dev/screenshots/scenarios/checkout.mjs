@@ -70,6 +70,27 @@ export async function captureInterruptions(driver) {
   await saveScreenshot('cancelled');
 }
 
+export async function captureLoadingAndError(driver) {
+  const { actions, launchApp, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
+  const page = await launchApp({ user: users.awa });
+  // A route that is never continued keeps its request pending.
+  await page.route(/Firestore/, () => {});
+  await openTab('Portefeuille');
+  await pressButton('Banque');
+  await saveScreenshot('services-loading');
+
+  await actions.setReadsDenied({ isDenied: true });
+  try {
+    await launchApp({ user: users.awa });
+    await openTab('Portefeuille');
+    await pressButton('Banque');
+    await waitForText('Chargement impossible');
+    await saveScreenshot('services-error');
+  } finally {
+    await actions.setReadsDenied({ isDenied: false });
+  }
+}
+
 export async function captureResumedPayment(driver) {
   const { actions, launchApp, openTab, pressButton, saveScreenshot, waitForText } = driver;
   const page = await launchApp({ user: await actions.createUser({ walletXof: 3000 }) });

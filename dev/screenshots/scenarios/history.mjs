@@ -45,6 +45,26 @@ export async function captureHistory(driver) {
   await saveScreenshot('statement-offline');
 }
 
+export async function captureLoadingAndError(driver) {
+  const { actions, launchApp, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
+  const page = await launchApp({ user: users.awa });
+  // A route that is never continued keeps its request pending.
+  await page.route(/Firestore/, () => {});
+  await openTab('Portefeuille');
+  await pressButton('Tout voir');
+  await pressButton('Factures');
+  await saveScreenshot('loading');
+
+  await actions.setReadsDenied({ isDenied: true });
+  try {
+    await openHistory(driver, { user: users.awa });
+    await waitForText('Chargement impossible');
+    await saveScreenshot('error');
+  } finally {
+    await actions.setReadsDenied({ isDenied: false });
+  }
+}
+
 export async function captureSmallScreen(driver) {
   const { actions, pressButton, saveScreenshot, waitForText } = driver;
   const user = await actions.createUser({ ageDays: 60, walletXof: 12_500_000 });
