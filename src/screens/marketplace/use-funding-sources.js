@@ -1,7 +1,7 @@
-import { useBalanceQuery, useUser } from '../../hooks/use-account';
+import { useBalanceSync, useUser } from '../../hooks/use-account';
 
 /** Returns the ways to pay for tickets and orders. It keeps the balance current for the payment sheet. */
 export function useFundingSources() {
-  useBalanceQuery();
+  useBalanceSync();
   return useUser()?.hasWallet === false ? ['card'] : ['wallet', 'card'];
 }
