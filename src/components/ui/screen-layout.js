@@ -1,25 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/design-tokens';
+import { useBottomInset } from '../../hooks/use-bottom-inset';
 import { useThemeTokens } from '../../hooks/use-theme-tokens';
 import PullToRefresh from './pull-to-refresh';
 import ScreenHeader from './screen-header';
 
-function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
+// iOS lets the user pull a hero down. The header colour fills this much of the gap above it.
+const OVERSCROLL_HEIGHT = 240;
 
 /**
  * The frame of every screen: safe areas, status bar, scrolling, and a `footer` above the keyboard.
@@ -42,18 +34,22 @@ export default function ScreenLayout({
   const { colors, isDark } = useThemeTokens();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = useBottomInset();
   const [isScrolled, setIsScrolled] = useState(false);
   const isOnHeader = background === 'header';
-  const bottomInset = isTab || isKeyboardVisible ? 0 : insets.bottom;
+  const fillStyle = { backgroundColor: colors[background] };
+  const headerStyle = { backgroundColor: colors.header };
+  const heroRefreshProps = hero && {
+    progressViewOffset: insets.top,
+    tintColor: colors.onHeaderSecondary,
+  };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: colors[background] }]}
-    >
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, fillStyle]}>
       {isFocused && <StatusBar style={hero || isOnHeader || isDark ? 'light' : 'dark'} />}
-      {!hero && (
+      {hero ? (
+        <View style={[styles.topLayer, headerStyle, { height: OVERSCROLL_HEIGHT }]} />
+      ) : (
         <ScreenHeader
           title={title}
           action={headerAction}
@@ -66,8 +62,10 @@ export default function ScreenLayout({
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          contentContainerStyle={[styles.scrollContent, fillStyle]}
+          refreshControl={
+            onRefresh && <PullToRefresh onRefresh={onRefresh} {...heroRefreshProps} />
+          }
           onScroll={hero && (({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0))}
           scrollEventThrottle={50}
         >
@@ -75,13 +73,9 @@ export default function ScreenLayout({
           <View style={[styles.content, hero && styles.contentBelowHero]}>{children}</View>
         </ScrollView>
       )}
-      {isScrolled && (
-        <View
-          style={[styles.statusBarCover, { height: insets.top, backgroundColor: colors.header }]}
-        />
-      )}
+      {isScrolled && <View style={[styles.topLayer, headerStyle, { height: insets.top }]} />}
       {footer && <View style={styles.footer}>{footer}</View>}
-      <View style={{ height: bottomInset }} />
+      {!isTab && <View style={{ height: bottomInset }} />}
     </KeyboardAvoidingView>
   );
 }
@@ -91,7 +85,7 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
   contentBelowHero: { paddingTop: SPACE.lg },
-  statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0 },
+  topLayer: { position: 'absolute', top: 0, left: 0, right: 0 },
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
