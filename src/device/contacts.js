@@ -9,6 +9,8 @@ export const contacts = {
     if (!contact) return { status: 'cancelled' };
 
     const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);
-    return { status: 'picked', name, numbers: phones.map(({ number }) => number ?? '') };
+    const numbers = phones.map(({ number }) => number ?? '');
+    // A contact without a name gives null on Android and '' on iOS.
+    return { status: 'picked', name: name || null, numbers };
   },
 };

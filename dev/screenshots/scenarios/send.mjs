@@ -54,7 +54,7 @@ export async function captureContacts({
   await pressButton('Envoyer');
   await pressButton('Ouvrir les contacts');
   await saveScreenshot('contact-numbers');
-  await pressButton('05 44 55 66 77');
+  await pressButton(/^05 44 55 66 77/);
   await waitForText('pas encore de portefeuille');
   await saveScreenshot('recipient-without-wallet');
   await pressButton('Retour');
@@ -73,7 +73,7 @@ export async function capturePendingAndFailed(driver) {
   await actions.setGatewayMode({ gateway: 'money', mode: 'defer' });
   await openReview(driver, users.koffi);
   await enterPin(user.pin);
-  await waitForText('Traitement en cours');
+  await waitForText('Inutile de recommencer');
   await saveScreenshot('pending');
   const [{ id }] = await actions.listUserDocuments({ collection: 'transactions', userId: user.id });
   await actions.resolvePayment({ correlationId: id, isApproved: false });

@@ -1,14 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { formatMobileNumber, parseMobileNumber } from '@tama/functions/domain/mobile-number';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
-import BottomSheet from '../ui/bottom-sheet';
 import ContactAvatar from '../ui/contact-avatar';
 import ListRow from '../ui/list-row';
 import NoticeBanner from '../ui/notice-banner';
-import StyledText from '../ui/styled-text';
+import SectionTitle from '../ui/section-title';
+import SurfaceCard from '../ui/surface-card';
 
 /** Returns the distinct mobile numbers of a contact. `legacyText` is set on a converted one. */
 function listMobileNumbers(numberTexts) {
@@ -23,23 +24,26 @@ function listMobileNumbers(numberTexts) {
   return [...numbers.values()];
 }
 
-function NumberSheet({ name, numbers, onSelect, onClose }) {
+/** Not a sheet: the picker resolves while it is still closing, when iOS cannot present a Modal. */
+function NumberChoice({ name, numbers, onSelect, onClose }) {
   return (
-    <BottomSheet
-      title={numbers.length > 1 ? t`Which number?` : t`Confirm the number`}
-      onClose={onClose}
-    >
-      <StyledText color="textSecondary">{name}</StyledText>
-      {numbers.map(({ msisdn, legacyText }) => (
-        <ListRow
-          key={msisdn}
-          leading={<ContactAvatar name={name} />}
-          title={formatMobileNumber(msisdn)}
-          subtitle={legacyText && t`New format of ${legacyText}`}
-          onPress={() => onSelect({ name, msisdn })}
-        />
-      ))}
-    </BottomSheet>
+    <>
+      <SectionTitle
+        title={numbers.length > 1 ? t`Which number?` : t`Confirm the number`}
+        action={{ label: t`Close`, onPress: onClose }}
+      />
+      <SurfaceCard isList>
+        {numbers.map(({ msisdn, legacyText }) => (
+          <ListRow
+            key={msisdn}
+            leading={<ContactAvatar name={name ?? ''} />}
+            title={formatMobileNumber(msisdn)}
+            subtitle={legacyText ? t`New format of ${legacyText}` : name}
+            onPress={() => onSelect({ name, msisdn })}
+          />
+        ))}
+      </SurfaceCard>
+    </>
   );
 }
 
@@ -52,6 +56,7 @@ export function useAddressBook(onSelect) {
   const [result, setResult] = useState(null);
 
   const picker = useAction(async () => {
+    Keyboard.dismiss();
     setResult(null);
     const { status, name, numbers: numberTexts = [] } = await device.contacts.pickContact();
     const numbers = listMobileNumbers(numberTexts);
@@ -79,7 +84,7 @@ export function useAddressBook(onSelect) {
         <NoticeBanner tone="warning">{t`This contact has no Côte d’Ivoire mobile number.`}</NoticeBanner>
       );
     }
-    return <NumberSheet {...result} onSelect={selectNumber} onClose={() => setResult(null)} />;
+    return <NumberChoice {...result} onSelect={selectNumber} onClose={() => setResult(null)} />;
   }
 
   return { openAddressBook: picker.run, feedback: renderFeedback() };
