@@ -21,7 +21,9 @@ export function useSavedContacts() {
     async saveContact({ name, msisdn }) {
       const contact = { userId, name, msisdn };
       await api.mergeDocument(getContactPath(userId, msisdn), contact);
-      cache.upsertRecord(descriptor, { id: `${userId}_${msisdn}`, ...contact });
+      // A list that was never read must not appear to consist of this Contact alone.
+      if (query.data) cache.upsertRecord(descriptor, { id: `${userId}_${msisdn}`, ...contact });
+      else await query.refresh();
     },
 
     async deleteContact({ id, msisdn }) {

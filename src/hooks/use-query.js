@@ -27,6 +27,7 @@ export function useQuery(descriptor, { isLive = false } = {}) {
   const isActive = useIsScreenActive() && Boolean(key);
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState(null);
+  const error = failure?.key === key ? failure?.error : undefined;
 
   // A reply that arrives after a sign-out must not enter the next user's cache.
   const ownerId = useStore(cache, (state) => state.ownerId);
@@ -34,7 +35,7 @@ export function useQuery(descriptor, { isLive = false } = {}) {
     if (cache.getState().ownerId === ownerId) cache.setData(descriptor, nextData);
     setFailure(null);
   }
-  const storeError = (error) => setFailure({ key, error });
+  const storeError = (nextError) => setFailure({ key, error: nextError });
   const refresh = async () => descriptor && api.fetchQuery(descriptor).then(storeData, storeError);
 
   const startListening = useEffectEvent(() => api.watchQuery(descriptor, storeData, storeError));
@@ -42,11 +43,11 @@ export function useQuery(descriptor, { isLive = false } = {}) {
 
   const refreshIfStale = useEffectEvent(() => {
     const isFresh = clock.now() - fetchedAt < descriptor.maxAgeMs;
-    if (!isFresh) refresh();
+    if (!isFresh || error) refresh();
   });
   useEffect(() => {
     if (!isLive && isActive && isOnline) refreshIfStale();
   }, [isLive, isActive, isOnline, key]);
 
-  return { data, fetchedAt, error: failure?.key === key ? failure?.error : undefined, refresh };
+  return { data, fetchedAt, error, refresh };
 }

@@ -1,12 +1,15 @@
 import { RefreshControl } from 'react-native';
 
 import { useAction } from '../../hooks/use-action';
+import { useStatus } from '../../hooks/use-runtime';
 import { useThemeTokens } from '../../hooks/use-theme-tokens';
 
 /** A RefreshControl that spins until `onRefresh` settles. Android passes the list as `children`. */
 export default function PullToRefresh({ onRefresh, ...props }) {
   const { colors } = useThemeTokens();
-  const refresh = useAction(onRefresh);
+  const isConnected = useStatus((status) => status.isConnected);
+  // With no connection a read can only time out, and the offline banner already explains that.
+  const refresh = useAction(() => isConnected && onRefresh());
   return (
     <RefreshControl
       refreshing={refresh.isRunning}
