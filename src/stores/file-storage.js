@@ -6,6 +6,15 @@ function parseJson(text) {
   }
 }
 
+/** On a full disk the previous file stays valid, and the app continues with the state in memory. */
+function writeJson(files, name, value) {
+  try {
+    files.writeText(name, JSON.stringify(value));
+  } catch (error) {
+    console.warn(`writing ${name} failed`, error);
+  }
+}
+
 /**
  * Returns a synchronous storage for zustand's persist middleware, so that the first render has the
  * stored state. With `writeDelayMs`, changes are written together after that delay.
@@ -16,10 +25,9 @@ export function createFileStorage(files, writeDelayMs = 0) {
     getItem: (name) => parseJson(files.readText(name)),
 
     setItem(name, value) {
-      const writeFile = () => files.writeText(name, JSON.stringify(value));
       clearTimeout(timer);
-      if (writeDelayMs === 0) writeFile();
-      else timer = setTimeout(() => writeIfPossible(writeFile), writeDelayMs);
+      if (writeDelayMs === 0) writeJson(files, name, value);
+      else timer = setTimeout(() => writeJson(files, name, value), writeDelayMs);
     },
 
     removeItem(name) {
@@ -27,13 +35,4 @@ export function createFileStorage(files, writeDelayMs = 0) {
       files.deleteFile(name);
     },
   };
-}
-
-// A delayed write has no caller to report to. On a full disk the previous file stays valid.
-function writeIfPossible(writeFile) {
-  try {
-    writeFile();
-  } catch (error) {
-    console.warn('delayed file write failed', error);
-  }
 }

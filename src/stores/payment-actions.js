@@ -46,11 +46,12 @@ export function createPaymentActions(dependencies) {
     if (transaction.userId !== sessionStore.getState().userId) return;
     cache.setData(getTransactionQuery(transaction.id), transaction);
     const historyQuery = getHistoryQuery(transaction.userId);
-    const [newest] = cache.getData(historyQuery) ?? [];
-    const isListed = cache.getData(historyQuery)?.some(({ id }) => id === transaction.id);
-    if (isListed || !(newest?.createdAt > transaction.createdAt)) {
-      cache.upsertRecord(historyQuery, transaction);
-    }
+    const history = cache.getData(historyQuery);
+    // A history that was never read must not appear to consist of this Transaction alone.
+    if (!history) return;
+    const isListed = history.some(({ id }) => id === transaction.id);
+    const isNewest = history.every(({ createdAt }) => createdAt <= transaction.createdAt);
+    if (isListed || isNewest) cache.upsertRecord(historyQuery, transaction);
   }
 
   return {
@@ -86,7 +87,8 @@ export function createPaymentActions(dependencies) {
     /** Resolves to the Transaction, or to null if the outcome is unknown. Rejects if it is refused. */
     async submitPayment(intent, credentials) {
       const { requestId, callable, payload, fundingSource } = intent;
-      const earlierAttempt = sessionStore.getState().intents[requestId] ?? null;
+      const { userId, intents } = sessionStore.getState();
+      const earlierAttempt = intents[requestId] ?? null;
       setIntent(requestId, { ...intent, dismissedAt: null });
       try {
         const expectedTotalXof = getTotalXof(intent);
@@ -97,7 +99,7 @@ export function createPaymentActions(dependencies) {
         return reply.transaction;
       } catch (error) {
         if (isOutcomeUnknown(error)) return null;
-        setIntent(requestId, earlierAttempt);
+        if (sessionStore.getState().userId === userId) setIntent(requestId, earlierAttempt);
         throw error;
       }
     },

@@ -4,6 +4,7 @@ import { requiresAuthorization } from '@tama/functions/domain/pin-policy';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
+import { getBalanceQuery } from '../../api/queries/account';
 import ConnectionNotice from '../../components/connection-notice';
 import ErrorNotice from '../../components/error-notice';
 import LockMessage from '../../components/lock-message';
@@ -13,7 +14,8 @@ import BottomSheet from '../../components/ui/bottom-sheet';
 import NoticeBanner from '../../components/ui/notice-banner';
 import { useCachedBalance, useUser } from '../../hooks/use-account';
 import { useLockedUntil } from '../../hooks/use-deadline';
-import { useIsOnline, useRuntime, useSession } from '../../hooks/use-runtime';
+import { useQuery } from '../../hooks/use-query';
+import { useIsOnline, useRuntime, useSession, useUserId } from '../../hooks/use-runtime';
 import { getErrorMessage } from '../../utils/error-messages';
 import { formatXof } from '../../utils/format-values';
 import { findFundingError } from '../../utils/funding-checks';
@@ -27,12 +29,17 @@ const TOP_UP_ROUTES = { INSUFFICIENT_FUNDS: 'FinancialServices', INSUFFICIENT_AI
 /** Returns the refusal that is certain before any request, or null. */
 function usePredictedError(payment) {
   const { clock } = useRuntime();
+  const userId = useUserId();
   const balance = useCachedBalance();
   const hasWallet = useUser()?.hasWallet;
   // An earlier attempt may have been debited already; only the server can tell.
   const isRetry = useSession(({ intents }) => payment.requestId in intents);
+  const fundingError = isRetry ? null : findFundingError(payment, balance, clock.now());
+  // A stale Balance must not block a payment that the current one covers.
+  useQuery(fundingError && getBalanceQuery(userId), { isLive: true });
+
   if (payment.fundingSource === 'wallet' && hasWallet === false) return { reason: 'NO_WALLET' };
-  return isRetry ? null : findFundingError(payment, balance, clock.now());
+  return fundingError;
 }
 
 function TopUpOffer({ payment, error }) {

@@ -10,38 +10,13 @@ import ScreenLayout from '../../components/ui/screen-layout';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-query';
 import { useRuntime, useStatus } from '../../hooks/use-runtime';
-import { getErrorMessage } from '../../utils/error-messages';
-import { formatXof } from '../../utils/format-values';
 import OutcomeHero from './outcome-hero';
+import OutcomeNotice from './outcome-notice';
 import ReceiptCard from './receipt-card';
 import { getReceiptPresenter } from './receipt-presenters';
 
 // Any other payment may be the suspended one itself, paid in another way.
 const TOP_UP_OPERATIONS = ['bankTopup', 'cashDeposit', 'topUpLine'];
-
-function OutcomeNotice({ transaction }) {
-  const { state, direction, failureReason, amountXof, feeXof } = transaction;
-  if (state === 'failed') {
-    return (
-      <NoticeBanner tone="error" title={getErrorMessage({ reason: failureReason })}>
-        {t`Nothing was charged.`}
-      </NoticeBanner>
-    );
-  }
-  if (state !== 'reversed') return null;
-  const amount = formatXof(amountXof);
-  return (
-    <NoticeBanner
-      title={
-        direction === 'in'
-          ? t`${amount} went back to the sender.`
-          : t`${amount} was refunded to you.`
-      }
-    >
-      {feeXof > 0 ? t`The fee is not refunded.` : null}
-    </NoticeBanner>
-  );
-}
 
 /** Reopens the payment that the user left for this top-up, once `refreshBalance` has settled. */
 function ResumeButton({ intent, refreshBalance }) {

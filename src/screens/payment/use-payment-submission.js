@@ -14,8 +14,11 @@ import { getOpenCheckout } from '../checkout/checkout-session';
  */
 export function usePaymentSubmission(intent) {
   const navigation = useNavigation();
-  const { device, payments, session } = useRuntime();
+  const { device, payments, session, statusStore } = useRuntime();
   const [payment, setPayment] = useState({ fundingSource: intent.fundingSources[0], ...intent });
+
+  // A session that ends during the request closes the sheet and removes the screens that it opens.
+  const isSheetOpen = () => statusStore.getState().paymentPrompt?.intent === intent;
 
   async function readCredentials({ pin, usesBiometrics }) {
     if (!usesBiometrics) return { pin };
@@ -43,12 +46,13 @@ export function usePaymentSubmission(intent) {
       const credentials = await readCredentials(authorization);
       if (!credentials) return;
       const transaction = await payments.submitPayment(payment, credentials);
+      if (!isSheetOpen()) return;
       payments.closePrompt(transaction);
       const params = transaction ? { transaction } : { requestId: payment.requestId };
       if (getOpenCheckout(transaction)) resetToScreen(navigation, 'Checkout', params);
       else resetToScreen(navigation, 'Receipt', { ...params, isNew: true });
     } catch (error) {
-      await handleRefusal(error);
+      if (isSheetOpen()) await handleRefusal(error);
       throw error;
     }
   });

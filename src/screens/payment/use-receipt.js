@@ -13,12 +13,13 @@ function selectLatest(...copies) {
 /**
  * Follows one payment, given as `transaction`, `transactionId` or an unresolved `requestId`.
  * It listens to the document, and polls until the payment is settled. `isUnrecorded` is true while
- * the server answers that it has not received the request. `isAfterCheckout` polls without delay.
+ * the server answers that it has not received the request.
  */
 export function useReceipt({
   transaction: initialTransaction,
   transactionId,
   requestId,
+  isNew,
   isAfterCheckout,
 }) {
   const { durations, payments } = useRuntime();
@@ -30,7 +31,8 @@ export function useReceipt({
   const query = useQuery(id ? getTransactionQuery(id) : null, { isLive: true });
   const transaction = selectLatest(query.data, polledTransaction, initialTransaction);
   const isUnsettled = !id || transaction?.state === 'pending';
-  const firstPollDelayMs = id && !isAfterCheckout ? durations.pollIntervalMs : 0;
+  const hasFreshState = id && isNew && !isAfterCheckout;
+  const firstPollDelayMs = hasFreshState ? durations.pollIntervalMs : 0;
 
   useEffect(() => {
     if (!isUnsettled || !isActive || !isOnline) return undefined;
