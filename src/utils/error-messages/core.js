@@ -11,6 +11,7 @@ export default {
   BUSY: () => t`The service is busy. Try again in a moment.`,
   PARTNER_UNAVAILABLE: () => t`This service is not answering. Try again in a moment.`,
   UNAUTHENTICATED: () => t`Your session has ended. Sign in again.`,
+  PIN_NOT_VERIFIED: () => t`Your session has ended. Sign in again.`,
   INVALID_INPUT: () => t`Some details are not valid. Check them and try again.`,
   RATE_LIMITED({ retryAt, serverTimeMs }) {
     const time = formatRecentInstant(retryAt, serverTimeMs);
@@ -35,6 +36,7 @@ export default {
       one: 'Wrong PIN. # attempt left.',
       other: 'Wrong PIN. # attempts left.',
     }),
+  PIN_REQUIRED: () => t`Enter your PIN`,
   WALLET_LOCKED: () => t`Your wallet is locked after three wrong PINs.`,
   INVALID_DEVICE_CREDENTIAL: () => t`Biometrics are no longer set up. Enter your PIN.`,
   WALLET_FROZEN: () => t`Your account is suspended. Contact support to restore it.`,
