@@ -7,16 +7,15 @@ import { useState } from 'react';
 
 import SupportButton from '../../components/support-button';
 import FlexBox from '../../components/ui/flex-box';
+import HeroCard from '../../components/ui/hero-card';
 import ListRow from '../../components/ui/list-row';
 import NoticeBanner from '../../components/ui/notice-banner';
 import ScreenLayout from '../../components/ui/screen-layout';
 import SectionTitle from '../../components/ui/section-title';
-import SoundRings from '../../components/ui/sound-rings';
 import StyledText from '../../components/ui/styled-text';
 import SurfaceCard from '../../components/ui/surface-card';
 import ThemedIcon from '../../components/ui/themed-icon';
-import { RADIUS, SPACE } from '../../constants/design-tokens';
-import { createThemedStyles } from '../../hooks/use-theme-tokens';
+import { SPACE } from '../../constants/design-tokens';
 import { formatXof } from '../../utils/format-values';
 
 function listQuestions() {
@@ -71,11 +70,9 @@ function QuestionRow({ question, answer }) {
 }
 
 export default function HelpScreen() {
-  const styles = useStyles();
   return (
     <ScreenLayout title={t`Help and support`}>
-      <FlexBox gap="md" style={styles.supportCard}>
-        <SoundRings size={220} style={styles.rings} />
+      <HeroCard>
         <FlexBox gap="xs">
           <StyledText
             variant="heading"
@@ -87,7 +84,7 @@ export default function HelpScreen() {
           </StyledText>
         </FlexBox>
         <SupportButton variant="accent" icon={MessagesSquare} label={t`Open the support group`} />
-      </FlexBox>
+      </HeroCard>
       <NoticeBanner tone="warning">{t`Support never asks for your PIN or an SMS code.`}</NoticeBanner>
       <SectionTitle title={t`Common questions`} />
       <SurfaceCard isList>
@@ -98,13 +95,3 @@ export default function HelpScreen() {
     </ScreenLayout>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  supportCard: {
-    padding: SPACE.lg,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-    backgroundColor: colors.header,
-  },
-  rings: { top: -80, right: -70 },
-}));
