@@ -36,18 +36,19 @@ export function useQuery(descriptor, { isLive = false } = {}) {
     setFailure(null);
   }
   const storeError = (nextError) => setFailure({ key, error: nextError });
-  const refresh = async () => descriptor && api.fetchQuery(descriptor).then(storeData, storeError);
+  const refreshQuery = async () =>
+    descriptor && api.fetchQuery(descriptor).then(storeData, storeError);
 
   const startListening = useEffectEvent(() => api.watchQuery(descriptor, storeData, storeError));
   useEffect(() => (isLive && isActive ? startListening() : undefined), [isLive, isActive, key]);
 
   const refreshIfStale = useEffectEvent(() => {
     const isFresh = clock.now() - fetchedAt < descriptor.maxAgeMs;
-    if (!isFresh || error) refresh();
+    if (!isFresh || error) refreshQuery();
   });
   useEffect(() => {
     if (!isLive && isActive && isOnline) refreshIfStale();
   }, [isLive, isActive, isOnline, key]);
 
-  return { data, fetchedAt, error, refresh };
+  return { data, fetchedAt, error, refresh: refreshQuery };
 }

@@ -7,8 +7,8 @@ import { useBottomInset } from '../../src/hooks/use-bottom-inset';
 const INSETS = { top: 24, right: 0, bottom: 48, left: 0 };
 
 function renderBottomInset() {
-  const wrapper = (props) => <SafeAreaInsetsContext value={INSETS} {...props} />;
-  return renderHook(useBottomInset, { wrapper }).result;
+  const renderProviders = (props) => <SafeAreaInsetsContext value={INSETS} {...props} />;
+  return renderHook(useBottomInset, { wrapper: renderProviders }).result;
 }
 
 function emitKeyboardEvent(name) {

@@ -85,14 +85,14 @@ test('a reply that arrives after the session ended opens no receipt', async () =
     return { transaction: { ...TRANSACTION, details: {} } };
   });
   const navigation = { getState: () => ({ routes: [] }), dispatch: jest.fn() };
-  const wrapper = ({ children }) => (
+  const renderProviders = ({ children }) => (
     <RuntimeContext value={runtime}>
       <NavigationContext value={navigation}>{children}</NavigationContext>
     </RuntimeContext>
   );
   runtime.payments.requestPayment(INTENT);
   const { intent } = runtime.statusStore.getState().paymentPrompt;
-  const { result } = renderHook(() => usePaymentSubmission(intent), { wrapper });
+  const { result } = renderHook(() => usePaymentSubmission(intent), { wrapper: renderProviders });
 
   await act(() => result.current.submit({ pin: '2580' }));
 
