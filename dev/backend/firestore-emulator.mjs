@@ -22,6 +22,24 @@ export async function uploadRules(projectId, content = readProjectFile('firestor
   await callEmulator(projectId, 'securityRules', { method: 'PUT', body });
 }
 
-export async function fetchIndexUsage(projectId) {
-  return callEmulator(projectId, `indexUsage?database=projects/${projectId}/databases/(default)`);
+function describeIndex(collectionName, fields) {
+  const fieldTexts = fields
+    .filter(({ fieldPath }) => fieldPath !== '__name__')
+    .map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`);
+  return `${collectionName}: ${fieldTexts.join(', ')}`;
+}
+
+/**
+ * Returns the composite indexes that the project's queries have used so far and that
+ * firestore.indexes.json lacks. The emulator reports them but does not enforce them.
+ */
+export async function listMissingIndexes(projectId) {
+  const operation = `indexUsage?database=projects/${projectId}/databases/(default)`;
+  const { reports = [] } = await callEmulator(projectId, operation);
+  const declaredIndexes = JSON.parse(readProjectFile('firestore.indexes.json')).indexes.map(
+    ({ collectionGroup, fields }) => describeIndex(collectionGroup, fields),
+  );
+  return reports
+    .map(({ index }) => describeIndex(index.name.split('/').at(-3), index.fields))
+    .filter((description) => !declaredIndexes.includes(description));
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { assertFails, initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { getMonthKey } from '@tama/functions/domain/months';
 import {
   collection,
   deleteDoc,
@@ -51,8 +52,7 @@ function listSummaries(db, { id }) {
     query(
       collection(db, 'monthlySummaries'),
       where('userId', '==', id),
-      orderBy('month', 'desc'),
-      limit(12),
+      where('month', '==', getMonthKey(Date.now())),
     ),
   );
 }

@@ -10,7 +10,10 @@ export const backend = await startBackend({ gatewayTimeoutMs: GATEWAY_TIMEOUT_MS
 export const { actions, context, simulator } = backend;
 
 afterEach(() => actions.resetClockAndModes());
-after(() => backend.stop());
+after(async () => {
+  await backend.stop();
+  assert.deepEqual(await actions.listMissingIndexes(), [], 'firestore.indexes.json lacks an index');
+});
 
 /** Calls the callable `name` as `user`, whose PIN is verified. */
 export function callAs(user, name, data) {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../../functions/src/domain/time.js';
 import { getRecord, toRecord } from '../../../../functions/src/runtime/documents.js';
-import { DENY_ALL_RULES, uploadRules } from '../../firestore-emulator.mjs';
+import { DENY_ALL_RULES, listMissingIndexes, uploadRules } from '../../firestore-emulator.mjs';
 import { DEFAULT_MODES } from '../../simulator/create-simulator.mjs';
 import { callFunction, makePayment, runJobs } from './calls.mjs';
 import { seedSendsAndContacts, sendMoney } from './seed.mjs';
@@ -37,6 +37,8 @@ const actions = {
   },
 
   listSms: ({ simulator }, { msisdn }) => simulator.smsInbox.filter((sms) => sms.msisdn === msisdn),
+
+  listMissingIndexes: ({ connection }) => listMissingIndexes(connection.projectId),
 
   setReadsDenied: ({ connection }, { isDenied }) =>
     uploadRules(connection.projectId, isDenied ? DENY_ALL_RULES : undefined),
