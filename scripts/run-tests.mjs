@@ -1,10 +1,13 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 
 import { startEmulators } from '../dev/backend/emulators.mjs';
 import { ROOT_DIRECTORY, runCommand, runScript, SetupError } from '../dev/backend/processes.mjs';
 import { startBackend } from '../dev/backend/start-backend.mjs';
 
 const JEST_PATH = 'node_modules/jest/bin/jest.js';
+// Each worker also runs a backend, and shares the cores with the emulators.
+const WORKER_COUNT = availableParallelism() > 2 ? 3 : 2;
 
 function runNodeTests(suiteName) {
   const paths = readdirSync(`${ROOT_DIRECTORY}tests/${suiteName}`)
@@ -13,7 +16,8 @@ function runNodeTests(suiteName) {
   return runCommand(process.execPath, [
     '--test',
     '--test-reporter=spec',
-    '--test-concurrency=3',
+    '--test-force-exit',
+    `--test-concurrency=${WORKER_COUNT + 1}`,
     ...paths,
   ]);
 }
@@ -34,7 +38,7 @@ const SUITES = {
   domain: () => runNodeTests('domain'),
   rules: () => runNodeTests('rules'),
   functions: () => runNodeTests('functions'),
-  app: () => runCommand(process.execPath, [JEST_PATH, 'tests/app', '--maxWorkers=2']),
+  app: () => runCommand(process.execPath, [JEST_PATH, 'tests/app', `--maxWorkers=${WORKER_COUNT}`]),
   acceptance: runAcceptanceTests,
 };
 

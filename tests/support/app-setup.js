@@ -1,6 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 
 import { installNetwork, resetNetwork } from './network';
@@ -18,12 +19,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 60 }),
 }));
 
-// Listeners deliver real server events at any time, outside act(), as they do on a phone.
+// Listeners deliver real server events at any time, outside act(), as they do on a phone. The
+// library's own cleanup would turn act() warnings back on, so it is replaced.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  resetNetwork();
-});
+afterEach(cleanup);
+beforeEach(resetNetwork);
+
+// React's development build records a stack for each element; jest's limit of 100 frames is costly.
+Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: 30_000 });
 // Firestore logs each failed connection, and tests cause them on purpose.

@@ -7,6 +7,7 @@ import { createFakeDevice } from '../../dev/fakes/device';
 import { startSession } from '../../dev/start-session';
 import { createSecurePersistence } from '../../src/api/secure-persistence';
 import App from '../../src/app';
+import { listUnlabeledControls } from './accessibility';
 
 const TEST_DURATIONS = { pollIntervalMs: 300, cacheWriteDelayMs: 0 };
 
@@ -84,7 +85,14 @@ export async function launchApp({ user, phoneState, durations, extraServices } =
   return { phone, restartApp };
 }
 
+// Every test also checks the controls of the screens that it leaves open, and every file its queries.
 afterEach(async () => {
+  const unlabeledControls = runningServices ? listUnlabeledControls() : [];
   await stopApp();
   await runAction('resetClockAndModes');
+  expect(unlabeledControls).toEqual([]);
+});
+
+afterAll(async () => {
+  expect(await runAction('listMissingIndexes')).toEqual([]);
 });
