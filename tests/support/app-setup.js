@@ -1,7 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 
 import { installNetwork, resetNetwork } from './network';
@@ -20,9 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // Listeners deliver real server events at any time, outside act(), as they do on a phone. The
-// library's own cleanup would turn act() warnings back on, so it is replaced.
+// library's own cleanup would turn act() warnings on and unmount the app before its checks run.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-afterEach(cleanup);
+beforeEach(cleanupAsync);
 beforeEach(resetNetwork);
 
 // React's development build records a stack for each element; jest's limit of 100 frames is costly.

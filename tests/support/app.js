@@ -1,4 +1,4 @@
-import { cleanup, render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { terminate } from 'firebase/firestore';
 
@@ -44,7 +44,7 @@ async function stopApp() {
   if (!runningServices) return;
   const { firebase } = runningServices;
   runningServices = null;
-  cleanup();
+  screen.unmount();
   await terminate(firebase.db);
   await deleteApp(firebase.app);
 }
