@@ -21,8 +21,3 @@ export function useIsOperatorLine() {
 export function useBalanceQuery() {
   return useQuery(getBalanceQuery(useUserId()), { isLive: true });
 }
-
-/** Keeps the cached Balance current on a screen that opens the payment sheet, which checks it. */
-export function useBalanceSync() {
-  useBalanceQuery();
-}

@@ -4,7 +4,6 @@ import { getTotalXof } from '@tama/functions/domain/fees';
 
 import SupportButton from '../../components/support-button';
 import ActionButton from '../../components/ui/action-button';
-import { useBalanceSync } from '../../hooks/use-account';
 import { useLookup } from '../../hooks/use-lookup';
 import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
 import { formatXof } from '../../utils/format-values';
@@ -14,7 +13,6 @@ import { createRequestPaymentIntent, createReturnIntent } from './request-intent
 function AcceptButton({ label, intent, isLoading }) {
   const { payments } = useRuntime();
   const isOnline = useIsOnline();
-  useBalanceSync();
   return (
     <ActionButton
       label={label}

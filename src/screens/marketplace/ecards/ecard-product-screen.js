@@ -11,7 +11,6 @@ import ListRow from '../../../components/ui/list-row';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import SectionTitle from '../../../components/ui/section-title';
 import StyledText from '../../../components/ui/styled-text';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useQuery } from '../../../hooks/use-query';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { formatXof, localizeText } from '../../../utils/format-values';
@@ -45,7 +44,6 @@ export default function EcardProductScreen({ route }) {
   const isOnline = useIsOnline();
   const query = useQuery(getEcardProductQuery(route.params.product.id), { isLive: true });
   const [selectedXof, setSelectedXof] = useState(null);
-  useBalanceSync();
 
   const product = query.data ?? route.params.product;
   const isOnSale = query.data !== null && product.isAvailable;

@@ -16,7 +16,6 @@ import NoticeBanner from '../../../components/ui/notice-banner';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import StyledText from '../../../components/ui/styled-text';
 import SurfaceCard from '../../../components/ui/surface-card';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useAction } from '../../../hooks/use-action';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { formatDate } from '../../../utils/format-dates';
@@ -55,7 +54,6 @@ export default function TvPlanScreen({ route }) {
   const { billing, clock } = useRuntime();
   const isOnline = useIsOnline();
   const subscriptions = useTvSubscriptions();
-  useBalanceSync();
   const [outcome, setOutcome] = useState(null);
   const purchase = useAction(async () => {
     setOutcome(null);

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 
 import AmountForm from '../../../components/amount-form';
 import PayeeCard from '../../../components/payee-card';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { BILL_CATEGORIES } from '../../../utils/bill-categories';
 import { formatXof, localizeText } from '../../../utils/format-values';
@@ -48,7 +47,6 @@ export default function BillerAmountScreen({ route }) {
   const minimum = formatXof(biller.minXof);
   const reference = formatReference(account.reference);
   const referenceLabel = localizeText(biller.referenceLabel);
-  useBalanceSync();
 
   return (
     <AmountForm

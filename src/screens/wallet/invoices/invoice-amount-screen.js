@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 
 import AmountForm from '../../../components/amount-form';
 import PayeeCard from '../../../components/payee-card';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { getErrorMessage } from '../../../utils/error-messages';
 import { formatXof } from '../../../utils/format-values';
@@ -14,7 +13,6 @@ export default function InvoiceAmountScreen({ route }) {
   const { payments } = useRuntime();
   const { invoice } = route.params;
   const { invoiceId, dueXof } = invoice;
-  useBalanceSync();
 
   function findError(amountXof) {
     if (amountXof <= dueXof) return null;

@@ -8,7 +8,6 @@ import ErrorNotice from '../../../components/error-notice';
 import ActionButton from '../../../components/ui/action-button';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import StateMessage from '../../../components/ui/state-message';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useAction } from '../../../hooks/use-action';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { formatDate } from '../../../utils/format-dates';
@@ -59,7 +58,6 @@ export default function InvoiceDetailScreen({ navigation, route }) {
   const { invoice } = route.params;
   const { invoiceId, dueXof } = invoice;
   const amount = formatXof(dueXof);
-  useBalanceSync();
 
   const refresh = useAction(async () => {
     navigation.setParams({ invoice: await api.callFunction('lookUpInvoice', { invoiceId }) });

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { getRepaymentXof } from '@tama/functions/domain/lending-policy';
 
 import ActionButton from '../../../components/ui/action-button';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useIsOnline, useRuntime } from '../../../hooks/use-runtime';
 import { formatXof } from '../../../utils/format-values';
 import { createRepaymentIntent } from './loan-intents';
@@ -14,7 +13,6 @@ export default function RepayButton({ loan }) {
   const { payments } = useRuntime();
   const isOnline = useIsOnline();
   const amount = formatXof(getRepaymentXof(loan));
-  useBalanceSync();
 
   if (loan.repaymentId) {
     return (

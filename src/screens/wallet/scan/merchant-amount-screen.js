@@ -3,7 +3,6 @@ import Store from 'lucide-react-native/icons/store';
 
 import AmountForm from '../../../components/amount-form';
 import PayeeCard from '../../../components/payee-card';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { createMerchantIntent } from './merchant-intent';
 
@@ -13,7 +12,6 @@ const PRESET_AMOUNTS = [500, 1000, 2000, 5000];
 export default function MerchantAmountScreen({ route }) {
   const { payments } = useRuntime();
   const { merchant, code } = route.params;
-  useBalanceSync();
   return (
     <AmountForm
       minXof={1}

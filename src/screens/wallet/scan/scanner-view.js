@@ -12,7 +12,6 @@ import IconButton from '../../../components/ui/icon-button';
 import ScreenHeader from '../../../components/ui/screen-header';
 import { SPACE } from '../../../constants/design-tokens';
 import { SCANNER_COLORS } from '../../../constants/scanner-colors';
-import { useBalanceSync } from '../../../hooks/use-account';
 import { useIsScreenActive } from '../../../hooks/use-query';
 import { useRuntime, useStatus } from '../../../hooks/use-runtime';
 import ScanStatus from './scan-status';
@@ -29,7 +28,6 @@ export default function ScannerView({ isAllowed, onCameraError }) {
   const isSheetOpen = useStatus((status) => status.paymentPrompt !== null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const scan = useQrPayment();
-  useBalanceSync();
 
   const frameSize = Math.min(width * 0.68, height * 0.32);
   const frameCenterY = height * 0.38;
