@@ -1,58 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { createUser, getWalletBalance, launchApp, listDocuments, runAction } from '../support/app';
+import { getWalletBalance, listDocuments, runAction } from '../support/app';
 import { submitHostedPage } from '../support/checkout-steps';
 import { network } from '../support/network';
-import { enterPin, openTab, pressButton, setAirplaneMode, typeText } from '../support/user-steps';
-
-const EARBUDS = /^Balafon Air earbuds/;
-const EARBUDS_ORDER = [{ productId: 'balafon-air', qty: 1 }];
-
-async function openMarketplace() {
-  const user = await createUser({ walletXof: 200_000 });
-  const app = await launchApp({ user });
-  await openTab('Marketplace');
-  return { user, ...app };
-}
-
-/** From the Marketplace tab, adds the offer named `productName` and opens the cart. */
-async function fillCart(productName = EARBUDS) {
-  await pressButton(productName);
-  await pressButton('Add to cart');
-  await pressButton('See my cart');
-}
-
-/** From the cart, enters an address in Cocody and continues to the review. */
-async function openReview() {
-  await pressButton('Place my order');
-  await pressButton(/^Commune/);
-  await pressButton(/^Cocody/, 'radio');
-  await typeText('Neighbourhood', 'Angré');
-  await typeText('Landmark', 'Behind the market');
-  await pressButton('Deliver to this address');
-}
-
-async function orderEarbuds(user) {
-  await fillCart();
-  await openReview();
-  await pressButton('Pay 13,000 F');
-  await enterPin(user.pin);
-}
-
-async function openCart() {
-  await openTab('Marketplace');
-  await pressButton('Store');
-  await pressButton(/^Cart/);
-}
-
-/** Opens the order of a user who paid for earbuds earlier. */
-async function openOwnOrder() {
-  const app = await openMarketplace();
-  const { id } = await runAction('buyProducts', { userId: app.user.id, items: EARBUDS_ORDER });
-  await pressButton('My orders');
-  await pressButton(/Being prepared$/);
-  return { ...app, orderId: id };
-}
+import {
+  EARBUDS,
+  fillCart,
+  openCart,
+  openMarketplace,
+  openOwnOrder,
+  openReview,
+  orderEarbuds,
+} from '../support/store-steps';
+import { pressButton, setAirplaneMode } from '../support/user-steps';
 
 describe('browsing', () => {
   test('a category lists only its products', async () => {
