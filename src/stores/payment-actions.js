@@ -2,7 +2,7 @@ import { getTotalXof } from '@tama/functions/domain/fees';
 import { MINUTE_MS } from '@tama/functions/domain/time';
 
 import { isOutcomeUnknown } from '../api/errors';
-import { getHistoryQuery, getTransactionQuery } from '../api/queries/account';
+import { getHistoryQuery, getTransactionQuery, LOCAL_RECEIPTS_ENTRY } from '../api/queries/account';
 
 // A call that the user gave up on may still arrive, so the same payment keeps its id for this long.
 const DISMISSED_INTENT_LIFETIME_MS = 10 * MINUTE_MS;
@@ -48,7 +48,10 @@ export function createPaymentActions(dependencies) {
     const historyQuery = getHistoryQuery(transaction.userId);
     const history = cache.getData(historyQuery);
     // A history that was never read must not appear to consist of this Transaction alone.
-    if (!history) return;
+    if (!history) {
+      cache.upsertRecord(LOCAL_RECEIPTS_ENTRY, transaction);
+      return;
+    }
     const isListed = history.some(({ id }) => id === transaction.id);
     const isNewest = history.every(({ createdAt }) => createdAt <= transaction.createdAt);
     if (isListed || isNewest) cache.upsertRecord(historyQuery, transaction);

@@ -22,6 +22,13 @@ export function getHistoryQuery(userId, kinds) {
   };
 }
 
+/** The cache entry of the receipts that this phone got before it first read the history. */
+export const LOCAL_RECEIPTS_ENTRY = {
+  key: 'localReceipts',
+  limit: HISTORY_PAGE_SIZE,
+  isPinned: true,
+};
+
 export function getTransactionQuery(transactionId) {
   return { key: `transaction:${transactionId}`, path: `transactions/${transactionId}` };
 }

@@ -1,4 +1,8 @@
-import { getHistoryQuery, HISTORY_PAGE_SIZE } from '../../api/queries/account';
+import {
+  getHistoryQuery,
+  HISTORY_PAGE_SIZE,
+  LOCAL_RECEIPTS_ENTRY,
+} from '../../api/queries/account';
 import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useCacheEntry } from '../../hooks/use-query';
 import { useIsOnline, useUserId } from '../../hooks/use-runtime';
@@ -12,18 +16,21 @@ function filterCachedHistory(transactions, kinds) {
 
 /**
  * Returns the paged, live history of `kinds`, or of every kind. If the server cannot be read, a
- * filter that has no cache of its own shows its part of the cached unfiltered history.
+ * filter that has no cache of its own shows its part of the cached unfiltered history, and a
+ * history that was never read shows the receipts that this phone has.
  */
 export function useFilteredHistory(kinds) {
   const userId = useUserId();
   const isOnline = useIsOnline();
   const query = usePagedQuery(getHistoryQuery(userId, kinds), { isLive: true });
   const unfiltered = useCacheEntry(getHistoryQuery(userId));
+  const localReceipts = useCacheEntry(LOCAL_RECEIPTS_ENTRY).data;
 
   const isUnavailable = query.data === undefined && (!isOnline || query.error);
   if (isUnavailable && unfiltered.data) {
     const data = filterCachedHistory(unfiltered.data, kinds);
     return { ...query, data, fetchedAt: unfiltered.fetchedAt };
   }
+  if (isUnavailable && !kinds) return { ...query, data: localReceipts };
   return isOnline ? query : { ...query, loadNextPage: undefined };
 }

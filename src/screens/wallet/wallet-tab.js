@@ -4,7 +4,6 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
-import { getHistoryQuery } from '../../api/queries/account';
 import QueryContent from '../../components/query-content';
 import TransactionRow from '../../components/transaction-row';
 import ScreenLayout from '../../components/ui/screen-layout';
@@ -12,8 +11,8 @@ import SectionTitle from '../../components/ui/section-title';
 import SurfaceCard from '../../components/ui/surface-card';
 import TileGrid from '../../components/ui/tile-grid';
 import { useBalanceQuery, useUser } from '../../hooks/use-account';
-import { useQuery } from '../../hooks/use-query';
-import { useIsOnline, useUserId } from '../../hooks/use-runtime';
+import { useIsOnline } from '../../hooks/use-runtime';
+import { useFilteredHistory } from '../history/use-filtered-history';
 import AccountNotices from '../home/account-notices';
 import HomeHeader from '../home/home-header';
 import WalletSummary from '../home/wallet-summary';
@@ -26,7 +25,7 @@ export default function WalletTab({ navigation }) {
   const isOnline = useIsOnline();
   const hasWallet = useUser()?.hasWallet !== false;
   const balance = useBalanceQuery();
-  const history = useQuery(getHistoryQuery(useUserId()), { isLive: true });
+  const history = useFilteredHistory();
   const openScreen = (name) => () => navigation.navigate(name);
 
   const tiles = [
