@@ -14,6 +14,7 @@ import { httpsCallable } from 'firebase/functions';
 
 import { applyTimeout, isConnectionError, toRequestError } from './errors';
 import { readSnapshot, toFirestoreTarget } from './firestore-query';
+import { createKeyedQueue } from './keyed-queue';
 
 /**
  * Creates the app's only path to the server. Every method rejects with a RequestError.
@@ -21,6 +22,7 @@ import { readSnapshot, toFirestoreTarget } from './firestore-query';
  */
 export function createApi({ firebase, durations, onReachability, onServerTime }) {
   const { auth, db, functions } = firebase;
+  const enqueueRead = createKeyedQueue();
 
   /** Firebase Auth signs the user out if this lookup shows that the session is revoked. */
   async function checkRevocation() {
@@ -64,7 +66,9 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
     if (descriptor.loadData) return descriptor.loadData();
     if (descriptor.callable) return callFunction(descriptor.callable, descriptor.payload);
     const readFromServer = descriptor.path ? getDocFromServer : getDocsFromServer;
-    return readSnapshot(await runRequest(() => readFromServer(toFirestoreTarget(db, descriptor))));
+    const readTarget = () => runRequest(() => readFromServer(toFirestoreTarget(db, descriptor)));
+    // Firestore answers a read from an identical one in flight, whose data can predate a payment.
+    return readSnapshot(await enqueueRead(JSON.stringify(descriptor), readTarget));
   }
 
   /** Listens to a descriptor. A snapshot that the server has not confirmed never reaches `onData`. */
