@@ -4,7 +4,6 @@ import { requiresAuthorization } from '@tama/functions/domain/pin-policy';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { getBalanceQuery } from '../../api/queries/account';
 import ConnectionNotice from '../../components/connection-notice';
 import ErrorNotice from '../../components/error-notice';
 import LockMessage from '../../components/lock-message';
@@ -12,10 +11,9 @@ import PinPad from '../../components/pin-pad';
 import ActionButton from '../../components/ui/action-button';
 import BottomSheet from '../../components/ui/bottom-sheet';
 import NoticeBanner from '../../components/ui/notice-banner';
-import { useCachedBalance, useUser } from '../../hooks/use-account';
+import { useBalanceQuery, useUser } from '../../hooks/use-account';
 import { useLockedUntil } from '../../hooks/use-deadline';
-import { useQuery } from '../../hooks/use-query';
-import { useIsOnline, useRuntime, useSession, useUserId } from '../../hooks/use-runtime';
+import { useIsOnline, useRuntime, useSession } from '../../hooks/use-runtime';
 import { getErrorMessage } from '../../utils/error-messages';
 import { formatXof } from '../../utils/format-values';
 import { findFundingError } from '../../utils/funding-checks';
@@ -29,17 +27,13 @@ const TOP_UP_ROUTES = { INSUFFICIENT_FUNDS: 'FinancialServices', INSUFFICIENT_AI
 /** Returns the refusal that is certain before any request, or null. */
 function usePredictedError(payment) {
   const { clock } = useRuntime();
-  const userId = useUserId();
-  const balance = useCachedBalance();
+  const balance = useBalanceQuery().data;
   const hasWallet = useUser()?.hasWallet;
   // An earlier attempt may have been debited already; only the server can tell.
   const isRetry = useSession(({ intents }) => payment.requestId in intents);
-  const fundingError = isRetry ? null : findFundingError(payment, balance, clock.now());
-  // A stale Balance must not block a payment that the current one covers.
-  useQuery(fundingError && getBalanceQuery(userId), { isLive: true });
 
   if (payment.fundingSource === 'wallet' && hasWallet === false) return { reason: 'NO_WALLET' };
-  return fundingError;
+  return isRetry ? null : findFundingError(payment, balance, clock.now());
 }
 
 function TopUpOffer({ payment, error }) {
