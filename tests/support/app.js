@@ -40,7 +40,7 @@ export function listDocuments(collection, user) {
   return runAction('listUserDocuments', { collection, userId: user.id });
 }
 
-async function stopApp() {
+export async function stopApp() {
   if (!runningServices) return;
   const { firebase } = runningServices;
   runningServices = null;
