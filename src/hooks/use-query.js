@@ -31,13 +31,17 @@ export function useQuery(descriptor, { isLive = false } = {}) {
 
   // A reply that arrives after a sign-out must not enter the next user's cache.
   const ownerId = useStore(cache, (state) => state.ownerId);
-  function storeData(nextData) {
-    if (cache.getState().ownerId === ownerId) cache.setData(descriptor, nextData);
+  function storeData(nextData, sequence) {
+    if (cache.getState().ownerId === ownerId) cache.setData(descriptor, nextData, sequence);
     setFailure(null);
   }
   const storeError = (nextError) => setFailure({ key, error: nextError });
-  const refreshQuery = async () =>
-    descriptor && api.fetchQuery(descriptor).then(storeData, storeError);
+
+  async function refreshQuery() {
+    if (!descriptor) return;
+    const sequence = cache.getNextSequence();
+    await api.fetchQuery(descriptor).then((nextData) => storeData(nextData, sequence), storeError);
+  }
 
   const startListening = useEffectEvent(() => api.watchQuery(descriptor, storeData, storeError));
   useEffect(() => (isLive && isActive ? startListening() : undefined), [isLive, isActive, key]);

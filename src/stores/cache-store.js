@@ -1,6 +1,7 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import { selectLatestCopy } from '../api/record-revisions';
 import { createFileStorage } from './file-storage';
 
 const FORMAT_VERSION = 1;
@@ -18,6 +19,16 @@ function evictOldestEntries(entries) {
   );
 }
 
+/** Returns `data`, a record or a list, except that a later revision in `cachedData` is kept. */
+function keepLaterRevisions(data, cachedData, getRevision) {
+  if (!getRevision || !data || !cachedData) return data;
+  if (!Array.isArray(data)) return selectLatestCopy([data, cachedData], getRevision);
+  return data.map((record) => {
+    const cachedRecord = cachedData.find(({ id }) => id === record.id);
+    return selectLatestCopy([record, cachedRecord], getRevision);
+  });
+}
+
 /**
  * Creates the persisted mirror of server data. `entries` maps a descriptor's `key` to
  * `{ data, fetchedAt }`. An entry whose descriptor has `isPinned` is never evicted.
@@ -32,7 +43,16 @@ export function createCacheStore({ files, clock, writeDelayMs }) {
   );
   const getData = ({ key }) => store.getState().entries[key]?.data;
 
-  function setData({ key, isPinned = false }, data) {
+  let lastSequence = 0;
+  const getNextSequence = () => (lastSequence += 1);
+  const storedSequences = new Map();
+
+  /** A read passes the `sequence` that it took at its start, so that it replaces no later write. */
+  function setData(descriptor, receivedData, sequence = getNextSequence()) {
+    const { key, isPinned = false, getRevision } = descriptor;
+    if (sequence < storedSequences.get(key)) return;
+    storedSequences.set(key, sequence);
+    const data = keepLaterRevisions(receivedData, getData(descriptor), getRevision);
     const entry = { data, fetchedAt: clock.now(), isPinned, length: JSON.stringify(data).length };
     store.setState(({ entries }) => ({
       entries: evictOldestEntries({ ...entries, [key]: entry }),
@@ -42,6 +62,7 @@ export function createCacheStore({ files, clock, writeDelayMs }) {
   return {
     ...store,
     getData,
+    getNextSequence,
     setData,
 
     /** Replaces the cached list item with the id of `record`, or adds `record` at the start. */

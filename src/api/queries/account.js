@@ -1,3 +1,5 @@
+import { getTransactionRevision } from '../record-revisions';
+
 export const HISTORY_PAGE_SIZE = 15;
 export const MAX_CONTACT_COUNT = 50;
 
@@ -19,6 +21,7 @@ export function getHistoryQuery(userId, kinds) {
     orderBy: ['createdAt', 'desc'],
     limit: HISTORY_PAGE_SIZE,
     isPinned: !kinds,
+    getRevision: getTransactionRevision,
   };
 }
 
@@ -27,10 +30,15 @@ export const LOCAL_RECEIPTS_ENTRY = {
   key: 'localReceipts',
   limit: HISTORY_PAGE_SIZE,
   isPinned: true,
+  getRevision: getTransactionRevision,
 };
 
 export function getTransactionQuery(transactionId) {
-  return { key: `transaction:${transactionId}`, path: `transactions/${transactionId}` };
+  return {
+    key: `transaction:${transactionId}`,
+    path: `transactions/${transactionId}`,
+    getRevision: getTransactionRevision,
+  };
 }
 
 export function getContactsQuery(userId) {

@@ -1,3 +1,5 @@
+import { getMoneyRequestRevision } from '../record-revisions';
+
 const PAGE_SIZE = 15;
 
 /** The requests in which the user has `role`, 'payer' or 'requester', newest first. */
@@ -12,5 +14,9 @@ export function getMoneyRequestsQuery(userId, role) {
 }
 
 export function getMoneyRequestQuery(moneyRequestId) {
-  return { key: `moneyRequest:${moneyRequestId}`, path: `moneyRequests/${moneyRequestId}` };
+  return {
+    key: `moneyRequest:${moneyRequestId}`,
+    path: `moneyRequests/${moneyRequestId}`,
+    getRevision: getMoneyRequestRevision,
+  };
 }

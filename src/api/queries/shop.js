@@ -2,6 +2,8 @@ import { MAX_TICKET_QUANTITY } from '@tama/functions/domain/events';
 import { ORDER_PROGRESS_STATES } from '@tama/functions/domain/store';
 import { MINUTE_MS } from '@tama/functions/domain/time';
 
+import { getOrderRevision } from '../record-revisions';
+
 const CATALOG_MAX_AGE_MS = 10 * MINUTE_MS;
 
 // Entries that only the phone writes. The cache keeps them across restarts and deletes them at sign-out.
@@ -109,7 +111,7 @@ export function getOrdersQuery(userId) {
 }
 
 export function getOrderQuery(orderId) {
-  return { key: `order:${orderId}`, path: `orders/${orderId}` };
+  return { key: `order:${orderId}`, path: `orders/${orderId}`, getRevision: getOrderRevision };
 }
 
 /** The pending or paid order of the cart `cartId`. The server allows at most one. */

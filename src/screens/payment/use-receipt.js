@@ -1,14 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getTransactionQuery } from '../../api/queries/account';
+import { getTransactionRevision, selectLatestCopy } from '../../api/record-revisions';
 import { useIsScreenActive, useQuery } from '../../hooks/use-query';
 import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
-
-/** Returns the copy of a Transaction that is furthest along; states only move forwards. */
-function selectLatest(...copies) {
-  const ranks = { pending: 0, succeeded: 1, failed: 1, reversed: 2 };
-  return copies.filter(Boolean).sort((a, b) => ranks[b.state] - ranks[a.state])[0];
-}
 
 /**
  * Follows one payment, given as `transaction`, `transactionId` or an unresolved `requestId`.
@@ -29,7 +24,8 @@ export function useReceipt({
 
   const id = initialTransaction?.id ?? transactionId ?? polledTransaction?.id;
   const query = useQuery(id ? getTransactionQuery(id) : null, { isLive: true });
-  const transaction = selectLatest(query.data, polledTransaction, initialTransaction);
+  const copies = [query.data, polledTransaction, initialTransaction];
+  const transaction = selectLatestCopy(copies, getTransactionRevision);
   const isUnsettled = !id || transaction?.state === 'pending';
   const hasFreshState = id && isNew && !isAfterCheckout;
   const firstPollDelayMs = hasFreshState ? durations.pollIntervalMs : 0;

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import ErrorNotice from '../../components/error-notice';
@@ -33,14 +32,11 @@ function getClosure({ name, isPayer, isReturn }) {
 
 /** Declines an open request for its payer, or cancels it for its requester, after a confirmation. */
 export default function CloseRequestButton({ moneyRequestId, description }) {
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const callRequestFunction = useRequestCall();
   const [isConfirming, setIsConfirming] = useState(false);
   const { callable, label, title, message, confirmLabel } = getClosure(description);
-  const closing = useAction(async () => {
-    navigation.setParams({ moneyRequest: await callRequestFunction(callable, { moneyRequestId }) });
-  });
+  const closing = useAction(() => callRequestFunction(callable, { moneyRequestId }));
 
   function closeSheet() {
     closing.clearError();

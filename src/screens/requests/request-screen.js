@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { getMoneyRequestQuery } from '../../api/queries/money-requests';
+import { getMoneyRequestRevision, selectLatestCopy } from '../../api/record-revisions';
 import ConnectionNotice from '../../components/connection-notice';
 import QueryContent from '../../components/query-content';
 import ScreenLayout from '../../components/ui/screen-layout';
@@ -12,13 +13,6 @@ import RequestCard from './request-card';
 import RequestHero from './request-hero';
 import { describeMoneyRequest } from './request-labels';
 import RequestNotice from './request-notice';
-
-const CLOSED_STATES = ['declined', 'cancelled'];
-
-/** A closed request stays closed, even if a snapshot of its earlier state arrives afterwards. */
-function selectLatestCopy(routeCopy, cachedCopy) {
-  return CLOSED_STATES.includes(routeCopy?.state) ? routeCopy : (cachedCopy ?? routeCopy);
-}
 
 function RequestDetails({ moneyRequest, query }) {
   const { clock } = useRuntime();
@@ -40,7 +34,8 @@ function RequestDetails({ moneyRequest, query }) {
 /** Route params: `moneyRequestId`, and optionally the `moneyRequest` to show until it is read. */
 export default function RequestScreen({ route }) {
   const query = useQuery(getMoneyRequestQuery(route.params.moneyRequestId), { isLive: true });
-  const moneyRequest = selectLatestCopy(route.params.moneyRequest, query.data);
+  const copies = [query.data, route.params.moneyRequest];
+  const moneyRequest = selectLatestCopy(copies, getMoneyRequestRevision);
   if (moneyRequest) return <RequestDetails moneyRequest={moneyRequest} query={query} />;
   return (
     <ScreenLayout title={t`Money request`}>

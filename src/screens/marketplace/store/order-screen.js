@@ -1,21 +1,17 @@
 import { t } from '@lingui/core/macro';
 
 import { getOrderQuery } from '../../../api/queries/shop';
+import { getOrderRevision, selectLatestCopy } from '../../../api/record-revisions';
 import ConnectionNotice from '../../../components/connection-notice';
 import QueryContent from '../../../components/query-content';
 import ScreenLayout from '../../../components/ui/screen-layout';
 import { useQuery } from '../../../hooks/use-query';
 import OrderDetails from './order-details';
 
-/** Returns the copy of an order that has the most steps, since a timeline only grows. */
-function selectLatestOrder(...copies) {
-  return copies.filter(Boolean).sort((a, b) => b.timeline.length - a.timeline.length)[0];
-}
-
 /** Route params: `orderId`, and optionally `order`, the list's copy, so that it opens offline. */
 export default function OrderScreen({ route }) {
   const query = useQuery(getOrderQuery(route.params.orderId), { isLive: true });
-  const order = selectLatestOrder(query.data, route.params.order);
+  const order = selectLatestCopy([query.data, route.params.order], getOrderRevision);
   return (
     <ScreenLayout title={t`My order`} onRefresh={query.refresh}>
       {order && <ConnectionNotice queries={[query]} />}
