@@ -160,6 +160,15 @@ test('a cart whose order is pending cannot be ordered again', async () => {
   await assertRefused(callPlaceOrder(user, product, { cartId: 'cart-1' }), 'CART_ALREADY_ORDERED');
 });
 
+test('two concurrent payments of one cart make one order', async () => {
+  const [user, product] = await Promise.all([createBuyer(), importProduct()]);
+  const placeOrder = () => callPlaceOrder(user, product, { cartId: 'cart-1' });
+
+  const outcomes = await collectOutcomes([placeOrder(), placeOrder()]);
+
+  assert.deepEqual(outcomes, ['CART_ALREADY_ORDERED', 'ok']);
+});
+
 test('a cart whose payment failed can be ordered again', async () => {
   setGatewayMode('money', 'decline');
   const { user, product } = await createOrder({ cartId: 'cart-1' });

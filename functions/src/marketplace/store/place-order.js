@@ -52,14 +52,15 @@ function createOrderRecord(transaction) {
 }
 
 /** Throws if the cart `cartId` of `userId` has an order that is pending or paid. */
-async function assertCartNotOrdered({ db }, userId, cartId) {
-  const { empty } = await db
+async function assertCartNotOrdered({ db }, { userId, cartId }, dbTransaction = null) {
+  if (!cartId) return;
+  const query = db
     .collection('orders')
     .where('userId', '==', userId)
     .where('cartId', '==', cartId)
     .where('state', 'in', ORDER_PROGRESS_STATES)
-    .limit(1)
-    .get();
+    .limit(1);
+  const { empty } = await (dbTransaction ? dbTransaction.get(query) : query.get());
   if (!empty) throw new RequestError('CART_ALREADY_ORDERED', `cartId ${cartId} has an order`);
 }
 
@@ -75,7 +76,7 @@ export const placeOrderKind = {
 
   async createQuote(context, { user, input }) {
     const { cartId = null } = input;
-    if (cartId) await assertCartNotOrdered(context, user.id, cartId);
+    await assertCartNotOrdered(context, { userId: user.id, cartId });
     const snapshots = await readProducts(context, context.db, input.items);
     assertInStock(input.items, snapshots);
     const items = input.items.map(({ qty }, index) => createOrderItem(snapshots[index], qty));
@@ -93,7 +94,9 @@ export const placeOrderKind = {
   createGatewayRequest: (transaction) => createPurchaseRequest(transaction, STORE_SELLER_ID),
 
   async reserve(context, dbTransaction, transaction) {
-    await reserveStock(context, dbTransaction, transaction.details.items);
+    const { userId, details } = transaction;
+    await assertCartNotOrdered(context, { userId, cartId: details.cartId }, dbTransaction);
+    await reserveStock(context, dbTransaction, details.items);
     dbTransaction.create(
       context.db.doc(`orders/${transaction.id}`),
       createOrderRecord(transaction),
