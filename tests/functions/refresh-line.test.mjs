@@ -97,6 +97,19 @@ test('a slow operator answer does not replace a newer one', async (testContext) 
   assert.equal((await getMirroredBalance(user)).airtimeXof, 400);
 });
 
+test('a slow operator answer has the fetchedAt of its request', async (testContext) => {
+  const user = await createLineUser();
+  context.clock.freeze(1_800_000_000_000);
+  testContext.mock.method(context.gateways.operator, 'fetchLineBalances', async () => {
+    await actions.advanceClock({ minutes: 1 });
+    return { airtimeXof: 1000, dataMb: 0, dataTotalMb: 0, minutes: 0 };
+  });
+
+  const { balance } = await callAs(user, 'refreshLine');
+
+  assert.equal(balance.fetchedAt, 1_800_000_000_000);
+});
+
 test('offers that the app already holds are not sent again', async () => {
   const user = await createLineUser();
   const { offersVersion } = await callAs(user, 'refreshLine');

@@ -10,9 +10,11 @@ const FOREIGN_LINE_FIELDS = { airtimeXof: null, dataMb: null, dataTotalMb: null,
 export async function refreshBalanceMirror({ db, clock, gateways }, user) {
   let balance;
   await updateAtomically(db.doc(`balances/${user.id}`), async (storedBalance) => {
+    // Read before the request, so that the app ranks a slow answer below one that was asked later.
+    const fetchedAt = clock.now();
     const lineBalances = await gateways.operator.fetchLineBalances(user.msisdn);
     const fields = { ...FOREIGN_LINE_FIELDS, ...lineBalances, isOperatorLine: !!lineBalances };
-    const changes = { ...fields, fetchedAt: clock.now() };
+    const changes = { ...fields, fetchedAt };
     balance = { id: user.id, ...storedBalance, ...changes };
 
     const hasChanged = Object.keys(fields).some((name) => fields[name] !== storedBalance[name]);
