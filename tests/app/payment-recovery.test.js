@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createUser, getWalletBalance, launchApp } from '../support/app';
+import { createUser, getWalletBalance, launchApp, runAction } from '../support/app';
 import { network } from '../support/network';
 import { enterPin, pressButton, sendMoney, startSend } from '../support/user-steps';
 
@@ -53,6 +53,19 @@ test('a retry of a request that never arrived debits once', async () => {
 
   await screen.findByText('Sent to Koffi Yao');
   expect(await getWalletBalance(user)).toBe(2980);
+});
+
+test('a refused retry of an unconfirmed payment does not say that nothing was charged', async () => {
+  const { user, recipient } = await launchWithFault('dropRequest');
+  await sendMoney(recipient, '2000', user.pin);
+  await pressButton('Try again');
+  network.faults = {};
+  await runAction('setDocument', { path: `balances/${user.id}`, data: { isFrozen: true } });
+
+  await enterPin(user.pin);
+
+  await screen.findByText(/^Your account is suspended/);
+  expect(screen.queryByText(/Nothing was charged/)).toBeNull();
 });
 
 test('the same payment entered again after giving up keeps its request id', async () => {

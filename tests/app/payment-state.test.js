@@ -120,3 +120,21 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test.each([
+  ['pending', /5,000\sF is being refunded to you\.$/],
+  ['succeeded', /5,000\sF was refunded to you\.$/],
+])('a failed top-up that the bank charged late shows its %s refund', (refundState, pattern) => {
+  i18n.activate('en');
+  const topUp = {
+    state: 'failed',
+    failureReason: 'CHECKOUT_EXPIRED',
+    direction: 'in',
+    fundingSource: 'bank',
+    amountXof: 5000,
+  };
+
+  render(<OutcomeNotice transaction={{ ...topUp, refundState }} />);
+
+  expect(screen.getByText(pattern)).toBeOnTheScreen();
+});

@@ -6,9 +6,9 @@ import { formatDataVolume, formatXof } from '../../utils/format-values';
 import { getCounterpartyName, isMeasuredInData } from '../../utils/transaction-labels';
 
 function describeRefund(transaction) {
-  const { amountXof, dataMb, direction, fundingSource, refundState } = transaction;
+  const { amountXof, dataMb, direction, fundingSource, refundState, state } = transaction;
   const amount = isMeasuredInData(transaction) ? formatDataVolume(dataMb) : formatXof(amountXof);
-  if (direction === 'in') {
+  if (state === 'reversed' && direction === 'in') {
     const name = getCounterpartyName(transaction);
     return t`${amount} went back to ${name}.`;
   }
@@ -22,11 +22,12 @@ function describeRefund(transaction) {
 
 /** Says what happened to the money of a failed or reversed Transaction. */
 export default function OutcomeNotice({ transaction }) {
-  const { state, failureReason, feeXof, reversalCause } = transaction;
+  const { state, failureReason, feeXof, refundState, reversalCause } = transaction;
   if (state === 'failed') {
+    // A failed payment has a refund only if its bank or card was charged afterwards.
     return (
       <NoticeBanner tone="error" title={getErrorMessage({ reason: failureReason })}>
-        {t`Nothing was charged.`}
+        {refundState ? describeRefund(transaction) : t`Nothing was charged.`}
       </NoticeBanner>
     );
   }

@@ -25,12 +25,10 @@ const CREDENTIAL_REASONS = ['WRONG_PIN', 'INVALID_DEVICE_CREDENTIAL'];
 const TOP_UP_ROUTES = { INSUFFICIENT_FUNDS: 'FinancialServices', INSUFFICIENT_AIRTIME: 'TopUp' };
 
 /** Returns the refusal that is certain before any request, or null. */
-function usePredictedError(payment) {
+function usePredictedError(payment, isRetry) {
   const { clock } = useRuntime();
   const balance = useBalanceQuery().data;
   const hasWallet = useUser()?.hasWallet;
-  // An earlier attempt may have been debited already; only the server can tell.
-  const isRetry = useSession(({ intents }) => payment.requestId in intents);
 
   if (payment.fundingSource === 'wallet' && hasWallet === false) return { reason: 'NO_WALLET' };
   return isRetry ? null : findFundingError(payment, balance, clock.now());
@@ -60,7 +58,9 @@ export default function PaymentSheet({ intent }) {
   const hasDeviceCredential = useSession((session) => session.hasDeviceCredential);
   const { payment, selectFundingSource, submit, isSubmitting, error } =
     usePaymentSubmission(intent);
-  const predictedError = usePredictedError(payment);
+  // An earlier attempt may have been debited already; only the server can tell.
+  const isRetry = useSession(({ intents }) => payment.requestId in intents);
+  const predictedError = usePredictedError(payment, isRetry);
   useEffect(() => Keyboard.dismiss(), []);
 
   const isCredentialError = CREDENTIAL_REASONS.includes(error?.reason);
@@ -100,10 +100,9 @@ export default function PaymentSheet({ intent }) {
     <>
       <ConnectionNotice />
       {refusal ? (
-        <NoticeBanner
-          tone="error"
-          title={getErrorMessage(refusal)}
-        >{t`Nothing was charged.`}</NoticeBanner>
+        <NoticeBanner tone="error" title={getErrorMessage(refusal)}>
+          {isRetry ? null : t`Nothing was charged.`}
+        </NoticeBanner>
       ) : (
         <ErrorNotice error={predictedError} />
       )}

@@ -28,7 +28,7 @@ function describeOutlook({ state, cancelCause, fundingSource, totalXof, expected
   if (cancelCause === 'payment_failed') return t`The payment failed. Nothing was charged.`;
   const total = formatXof(totalXof);
   return fundingSource === 'card'
-    ? t`${total} refunded to your card.`
+    ? t`The receipt tracks the refund of ${total} to your card.`
     : t`${total} refunded to your wallet.`;
 }
 
