@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, RefreshControl } from 'react-native';
 
+import { setAppState } from '../support/account-steps';
 import { createUser, launchApp, runAction } from '../support/app';
 import { createLineUser, createOtherOperatorMsisdn, launchLineTab } from '../support/line-steps';
 import { network } from '../support/network';
-import { pressButton } from '../support/user-steps';
+import { pressButton, setAirplaneMode } from '../support/user-steps';
 
-function setAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  act(() => listeners.forEach(([, listener]) => listener(appState)));
+function pullToRefresh() {
+  return act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
 
 async function createUserWithPass(passId, balances) {
@@ -76,6 +76,26 @@ test('a return to the foreground reads the balances again and keeps the unchange
 
   expect(await screen.findByLabelText('Airtime: 450 F')).toBeOnTheScreen();
   expect(screen.getByText('Weekly Internet')).toBeOnTheScreen();
+});
+
+test('pull-to-refresh reads the balances again', async () => {
+  const user = await createLineUser({ airtimeXof: 700 });
+  await launchLineTab(user);
+  await runAction('setLineBalances', { msisdn: user.msisdn, airtimeXof: 450 });
+
+  await pullToRefresh();
+
+  expect(screen.getByLabelText('Airtime: 450 F')).toBeOnTheScreen();
+});
+
+test('pull-to-refresh in airplane mode ends without a request', async () => {
+  const { phone } = await launchLineTab(await createLineUser());
+  setAirplaneMode(phone, true);
+  network.calledFunctions = [];
+
+  await pullToRefresh();
+
+  expect(network.calledFunctions).toEqual([]);
 });
 
 test('buying a pass again takes two taps', async () => {

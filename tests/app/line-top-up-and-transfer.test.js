@@ -51,6 +51,21 @@ describe('top-up', () => {
     expect(await screen.findByRole('button', { name: /^My line, Airtime/ })).toBeOnTheScreen();
   });
 
+  test('the history names a top-up of a favourite by that name', async () => {
+    const { msisdn } = await createLineUser();
+    const user = await openTopUp();
+    const contact = { userId: user.id, name: 'Maman', msisdn };
+    await runAction('setDocument', { path: `contacts/${user.id}_${msisdn}`, data: contact });
+    await pressButton('Gift');
+    await pressButton('Maman');
+    await buyAirtime(user);
+    await pressButton('Done');
+
+    await openTab('Wallet');
+
+    expect(await screen.findByRole('button', { name: /^Maman, Airtime/ })).toBeOnTheScreen();
+  });
+
   test('a data volume is bought for another line at its catalog price', async () => {
     const recipient = await createLineUser();
     const user = await openTopUp();

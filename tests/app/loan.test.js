@@ -55,6 +55,16 @@ test.each([
   expect(screen.queryByRole('button', { name: 'Apply for a loan' })).toBeNull();
 });
 
+test('a frozen wallet is told why it cannot borrow', async () => {
+  const user = await createBorrower();
+  await runAction('setDocument', { path: `balances/${user.id}`, data: { isFrozen: true } });
+
+  await launchLoan(user);
+
+  await screen.findByText('You cannot borrow yet');
+  expect(screen.getByText(/^Your account is suspended/)).toBeOnTheScreen();
+});
+
 test('a pending application hides apply', async () => {
   const user = await createBorrower();
   await deferPayments();

@@ -148,6 +148,15 @@ test('a contact with two mobile numbers asks which one', async () => {
   expect(screen.getAllByRole('button', { name: /44 55 66/ })).toHaveLength(2);
 });
 
+test('the number chosen among those of a contact becomes the recipient', async () => {
+  const { msisdn } = await createUser({ name: 'Ibrahim Diallo' });
+  await pickContact(['0544556677', msisdn]);
+
+  await pressButton(/^07.*, Tonton Ibrahim$/);
+
+  expect(await screen.findByText('Ibrahim Diallo')).toBeOnTheScreen();
+});
+
 test('a refused contacts permission leaves typing', async () => {
   await launchApp({
     user: await createUser(),
