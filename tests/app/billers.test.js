@@ -1,12 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import Zap from 'lucide-react-native/icons/zap';
 
+import { createFakeDevice } from '../../dev/fakes/device';
+import { HISTORY_PAGE_SIZE } from '../../src/api/queries/account';
+import { METER_PAYMENTS_ENTRY } from '../../src/api/queries/billers';
+import { saveMeterPayments } from '../../src/screens/wallet/billers/use-meter-payments';
+import { createCacheStore } from '../../src/stores/cache-store';
 import { getTransactionIcon } from '../../src/utils/transaction-labels';
 import { setAppState } from '../support/account-steps';
 import { listDocuments, runAction } from '../support/app';
 import { enterPin, openTab, pressButton, setAirplaneMode, typeText } from '../support/user-steps';
 import { launchFundedApp } from '../support/wallet-steps';
 
+const METER = { billerId: 'eburnie-prepaid', reference: '24000000017' };
+const WATER_ACCOUNT = { billerId: 'eaux-lagunes', reference: '310045872' };
 const YOPOUGON_POSITION = { latitude: 5.35, longitude: -4.07 };
 
 async function launchBillers(phoneState) {
@@ -53,6 +60,25 @@ function listShownTokens() {
   return screen
     .getAllByText(/^\d{4}( \d{4}){4}$/)
     .map(({ props }) => props.children.replaceAll(' ', ''));
+}
+
+/** Stores a page of water bills that are later than the user's only Transaction. */
+async function fillHistoryPage(user) {
+  const [transaction] = await listDocuments('transactions', user);
+  const bills = Array.from({ length: HISTORY_PAGE_SIZE }, (_, index) => ({
+    ...transaction,
+    id: `${transaction.id}-${index}`,
+    createdAt: transaction.createdAt + 1,
+    details: { billerId: WATER_ACCOUNT.billerId },
+  }));
+  await Promise.all(
+    bills.map((data) => runAction('setDocument', { path: `transactions/${data.id}`, data })),
+  );
+}
+
+function listCachedBillerIds(phone) {
+  const { history } = JSON.parse(phone.storage.getItem('cache.json')).state.entries;
+  return history.data.map(({ details }) => details.billerId);
 }
 
 test('search ignores accents and case', async () => {
@@ -150,8 +176,7 @@ test('a biller without an account lookup is paid by reference alone', async () =
 
 test('an earlier reference is offered again with its last amount', async () => {
   const { user } = await launchBillers();
-  const account = { billerId: 'eaux-lagunes', reference: '310045872' };
-  await runAction('payBiller', { userId: user.id, ...account, amountXof: 7420 });
+  await runAction('payBiller', { userId: user.id, ...WATER_ACCOUNT, amountXof: 7420 });
   await pressButton('Water');
   await pressButton('Eaux des Lagunes, Water');
 
@@ -179,17 +204,59 @@ test('a meter token is copied without its spaces', async () => {
   expect(phone.clipboardText).toBe(meterToken);
 });
 
-test('a meter token is readable offline after a restart', async () => {
+test('a meter token is readable offline after it has left the history page', async () => {
   const { user, phone, restartApp } = await launchBillers();
   const meterTokens = await buyElectricity(user, '24000000017');
+  await pressButton('Done');
+  await fillHistoryPage(user);
+  await waitFor(() => expect(listCachedBillerIds(phone)).not.toContain('eburnie-prepaid'));
 
   setAirplaneMode(phone, true);
   await restartApp();
   await openTab('Wallet');
-  await pressButton(/^Éburnie Énergie Prépayé, Bill/);
+  await pressButton('My meter codes');
 
   await screen.findByText('Code to enter on the meter');
   expect(listShownTokens()).toEqual(meterTokens);
+});
+
+test('a meter token is saved from the history without its receipt being opened', async () => {
+  const { user, phone } = await launchFundedApp();
+  await runAction('payBiller', { userId: user.id, ...METER, amountXof: 5000 });
+  await openTab('Wallet');
+  await screen.findByText('My meter codes');
+
+  setAirplaneMode(phone, true);
+  await pressButton('My meter codes');
+
+  expect(await screen.findByText('Code to enter on the meter')).toBeOnTheScreen();
+});
+
+test('only the ten latest meter payments are saved', () => {
+  const cache = createCacheStore({ files: createFakeDevice().device.files, clock: Date });
+  cache.assignOwner('user-1');
+  const details = { meterTokens: ['01111111111111111111'] };
+
+  for (let id = 1; id <= 12; id += 1) {
+    saveMeterPayments(cache, [{ id, userId: 'user-1', createdAt: id, details }]);
+  }
+
+  const savedIds = cache.getData(METER_PAYMENTS_ENTRY).map(({ id }) => id);
+  expect(savedIds).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 3]);
+});
+
+test('the receipt of a meter payment whose token never arrives shows the refund', async () => {
+  const { user } = await launchBillers();
+  await submitMeterNumber('24000000041');
+  await submitAmount('5000');
+  await enterPin(user.pin);
+  await screen.findByText('5,000 F reserved');
+
+  await runAction('advanceClock', { minutes: 30 });
+
+  expect(
+    await screen.findByText('5,000 F was refunded to you. Your purchase could not be delivered.'),
+  ).toBeOnTheScreen();
 });
 
 test('a bill has the icon of its category', () => {

@@ -18,3 +18,6 @@ export function getBillerAccountsQuery(userId) {
     limit: MAX_ACCOUNT_COUNT,
   };
 }
+
+/** The cache entry that holds the latest Transactions that delivered meter tokens, newest first. */
+export const METER_PAYMENTS_ENTRY = { key: 'meterPayments', limit: 10, isPinned: true };

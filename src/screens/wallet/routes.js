@@ -2,6 +2,7 @@ import BillerAmountScreen from './billers/biller-amount-screen';
 import BillerCategoryScreen from './billers/biller-category-screen';
 import BillerPaymentScreen from './billers/biller-payment-screen';
 import BillersScreen from './billers/billers-screen';
+import MeterTokensScreen from './billers/meter-tokens-screen';
 import InvoiceAmountScreen from './invoices/invoice-amount-screen';
 import InvoiceDetailScreen from './invoices/invoice-detail-screen';
 import InvoiceScreen from './invoices/invoice-screen';
@@ -21,6 +22,7 @@ export default {
   BillerCategory: BillerCategoryScreen,
   BillerPayment: requireWallet(BillerPaymentScreen),
   BillerAmount: BillerAmountScreen,
+  MeterTokens: MeterTokensScreen,
   Invoice: requireWallet(InvoiceScreen),
   InvoiceDetail: InvoiceDetailScreen,
   InvoiceAmount: InvoiceAmountScreen,

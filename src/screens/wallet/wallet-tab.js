@@ -16,6 +16,7 @@ import { useFilteredHistory } from '../history/use-filtered-history';
 import AccountNotices from '../home/account-notices';
 import HomeHeader from '../home/home-header';
 import WalletSummary from '../home/wallet-summary';
+import MeterTokensLink from './billers/meter-tokens-link';
 import LoanNotice from './loan/loan-notice';
 import NoWalletMessage from './no-wallet-message';
 
@@ -64,6 +65,7 @@ export default function WalletTab({ navigation }) {
       <AccountNotices queries={[balance, history]} />
       {hasWallet ? <TileGrid tiles={tiles} /> : <NoWalletMessage />}
       {hasWallet && <LoanNotice />}
+      <MeterTokensLink history={history.data} />
       <SectionTitle
         title={t`History`}
         action={{ label: t`See all`, onPress: openScreen('History') }}

@@ -92,7 +92,10 @@ export const BILLERS = BILLER_ROWS.map(([id, fields, name, address, latitude, lo
   location: address ? { address, latitude, longitude } : null,
 }));
 
-/** The accounts that billers know. `tokenCount` above 1 models a meter that needs a key change. */
+/**
+ * The accounts that billers know. `tokenCount` above 1 models a meter that needs a key change, and 0
+ * one whose token never arrives.
+ */
 export const BILLER_ACCOUNTS = [
   { billerId: 'eaux-lagunes', reference: '310045872', holderName: 'Awa Koné' },
   { billerId: 'hydro-savanes', reference: '520011346', holderName: 'Daouda Coulibaly' },
@@ -103,6 +106,7 @@ export const BILLER_ACCOUNTS = [
     holderName: 'Mariam Traoré',
     tokenCount: 3,
   },
+  { billerId: 'eburnie-prepaid', reference: '24000000041', holderName: 'Ali Touré', tokenCount: 0 },
   { billerId: 'eburnie-postpaid', reference: '770012094', holderName: 'Serge Bamba' },
   { billerId: 'baobab-tv', reference: '4100238851', holderName: 'Awa Koné' },
   { billerId: 'calao-sat', reference: '6200719403', holderName: 'Koffi Yao' },

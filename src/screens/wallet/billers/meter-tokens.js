@@ -1,27 +1,19 @@
 import { t } from '@lingui/core/macro';
 
 import CodePanel from '../../../components/code-panel';
-import SupportButton from '../../../components/support-button';
-import NoticeBanner from '../../../components/ui/notice-banner';
 import StyledText from '../../../components/ui/styled-text';
+import { useMeterPayments } from './use-meter-payments';
 
-/** The tokens of a prepaid electricity payment, in entry order. Any other bill renders nothing. */
+/**
+ * The tokens of a prepaid electricity payment, in entry order. Showing them also saves them for
+ * offline use. Any other bill renders nothing.
+ */
 export default function MeterTokens({ transaction }) {
+  useMeterPayments([transaction]);
   const { meterTokens } = transaction.details;
   if (!meterTokens) return null;
 
   const tokenCount = meterTokens.length;
-  if (tokenCount === 0) {
-    return (
-      <>
-        <NoticeBanner tone="warning" title={t`The biller sent no meter code.`}>
-          {t`Do not pay again. Give support the reference of this receipt.`}
-        </NoticeBanner>
-        <SupportButton />
-      </>
-    );
-  }
-
   const getLabel = (position) =>
     tokenCount === 1 ? t`Code to enter on the meter` : t`Code ${position} of ${tokenCount}`;
   return (
