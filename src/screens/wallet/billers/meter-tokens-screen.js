@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import Zap from 'lucide-react-native/icons/zap';
 
+import ConnectionNotice from '../../../components/connection-notice';
 import IconBadge from '../../../components/ui/icon-badge';
 import ListRow from '../../../components/ui/list-row';
 import ScreenLayout from '../../../components/ui/screen-layout';
@@ -37,6 +38,7 @@ export default function MeterTokensScreen({ navigation }) {
 
   return (
     <ScreenLayout title={t`My meter codes`}>
+      <ConnectionNotice />
       <StyledText variant="small" color="textSecondary">
         {t`Your latest codes stay here, even offline. Older ones are on their receipts.`}
       </StyledText>
