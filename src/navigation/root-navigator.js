@@ -6,6 +6,7 @@ import { useThemeTokens } from '../hooks/use-theme-tokens';
 import checkoutRoutes from '../screens/checkout/routes';
 import FavoritesScreen from '../screens/contacts/favorites-screen';
 import historyRoutes from '../screens/history/routes';
+import InboxScreen from '../screens/inbox/inbox-screen';
 import lineRoutes from '../screens/line/routes';
 import contentRoutes from '../screens/marketplace/content-routes';
 import shopRoutes from '../screens/marketplace/shop-routes';
@@ -14,6 +15,8 @@ import ReceiptScreen from '../screens/payment/receipt-screen';
 import WalletLockedScreen from '../screens/payment/wallet-locked-screen';
 import profileRoutes from '../screens/profile/routes';
 import ForgotPinScreen from '../screens/recovery/forgot-pin-screen';
+import requestRoutes from '../screens/requests/routes';
+import SearchScreen from '../screens/search/search-screen';
 import sendRoutes from '../screens/send/routes';
 import BiometricsOfferScreen from '../screens/sign-in/biometrics-offer-screen';
 import CodeScreen from '../screens/sign-in/code-screen';
@@ -35,9 +38,12 @@ const SCREENS_BY_STAGE = {
   ready: localizeScreens({
     Home: HomeTabs,
     Favorites: FavoritesScreen,
+    Inbox: InboxScreen,
     Receipt: ReceiptScreen,
+    Search: SearchScreen,
     WalletLocked: WalletLockedScreen,
     ...sendRoutes,
+    ...requestRoutes,
     ...lineRoutes,
     ...walletRoutes,
     ...checkoutRoutes,

@@ -5,7 +5,7 @@ import { t } from '@lingui/core/macro';
 const NO_BREAK_SPACE = '\u00a0';
 const MB_PER_GB = 1000;
 
-export function getGroupSeparator() {
+function getGroupSeparator() {
   return i18n.locale === 'fr' ? NO_BREAK_SPACE : ',';
 }
 

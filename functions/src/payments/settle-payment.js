@@ -71,8 +71,8 @@ export function settlePayment(context, transactionId, outcome) {
     const transaction = await readTransaction(context, dbTransaction, transactionId);
     if (transaction.state !== 'pending') return transaction;
 
-    const applyOutcome = outcome.state === 'succeeded' ? applySuccess : applyFailure;
-    const changes = await applyOutcome(context, dbTransaction, transaction, outcome);
+    const applyTransition = outcome.state === 'succeeded' ? applySuccess : applyFailure;
+    const changes = await applyTransition(context, dbTransaction, transaction, outcome);
     const settled = { ...transaction, ...changes, settledAt: clock.now(), nextCheckAt: null };
     dbTransaction.set(db.doc(`transactions/${transactionId}`), settled);
     if (settled.settledAt - settled.createdAt >= LATE_SETTLEMENT_MS) {
