@@ -11,7 +11,10 @@ const LOCALES = { en: enUS, fr };
 export function formatInstant(timeMs, pattern) {
   // Without its "Z" suffix, the UTC date and time are parsed as local values.
   const abidjanDate = new Date(new Date(timeMs).toISOString().slice(0, -1));
-  return format(abidjanDate, pattern, { locale: LOCALES[i18n.locale] });
+  // French writes the first day of a month, and no other, as an ordinal: "1er janvier".
+  const hasOrdinalDay = i18n.locale === 'fr' && abidjanDate.getDate() === 1;
+  const localPattern = hasOrdinalDay ? pattern.replace('d MMM', 'do MMM') : pattern;
+  return format(abidjanDate, localPattern, { locale: LOCALES[i18n.locale] });
 }
 
 export function formatTime(timeMs) {
