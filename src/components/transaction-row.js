@@ -18,7 +18,10 @@ import ListRow from './ui/list-row';
 import StatusPill from './ui/status-pill';
 import StyledText from './ui/styled-text';
 
-function getKindLabel({ kind, direction, operation }) {
+/** A debit that the wallet did not fund is labelled by its funding source instead of its kind. */
+function getRowLabel({ kind, direction, operation, fundingSource }) {
+  if (direction === 'out' && fundingSource === 'card') return t`By card`;
+  if (direction === 'out' && fundingSource === 'airtime') return t`With airtime`;
   if (operation === 'cashDeposit') return t`Cash deposit`;
   if (operation === 'buyPass') return direction === 'in' ? t`Pass received` : t`Pass`;
   if (kind === 'send') return direction === 'in' ? t`Received` : t`Sent`;
@@ -44,7 +47,7 @@ export default function TransactionRow({ transaction, isDayShown }) {
   const isVoid = state === 'failed' || state === 'reversed';
   const name = useRowTitle(transaction);
   const time = isDayShown ? formatTime(createdAt) : formatTimeOrDay(createdAt, clock.now());
-  const subtitle = `${getKindLabel(transaction)} · ${time}`;
+  const subtitle = `${getRowLabel(transaction)} · ${time}`;
   const total = `${isCredit ? '+' : '−'}${formatTransactionTotal(transaction)}`;
   const totalColor = isCredit && state === 'succeeded' ? 'success' : 'text';
   const { tone, getLabel } = TRANSACTION_STATES[state];

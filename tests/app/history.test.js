@@ -66,6 +66,24 @@ test('pending, failed and reversed rows each name their state', async () => {
   expect(screen.getByLabelText(/−300 F, Pending$/)).toBeOnTheScreen();
 });
 
+test('a purchase by card says so on its row', async () => {
+  const user = await createUser();
+  await runAction('buyTickets', { userId: user.id, fundingSource: 'card' });
+
+  await openHistory(user);
+
+  expect(await screen.findByLabelText(/^Festival des Lagunes, By card · /)).toBeOnTheScreen();
+});
+
+test('a pass bought with airtime says so on its row', async () => {
+  const user = await createUser();
+  await runAction('activatePass', { user, passId: 'internet-day' });
+
+  await openHistory(user);
+
+  expect(await screen.findByLabelText(/^Daily Internet, With airtime · /)).toBeOnTheScreen();
+});
+
 test('a filter lists only its kinds', async () => {
   await openHistory(await createUserWithPaymentAndDeposit());
 

@@ -11,7 +11,7 @@ async function searchFor(text) {
 test.each([
   ['ELECTRICITE', 'Éburnie Énergie Prépayé'],
   ['payer ma facture de courant', 'Pay a bill'],
-  ['fibre', 'Landline and fibre bill'],
+  ['fibre', 'Landline or fiber invoice'],
   ['unités', 'Top up airtime'],
   ['forfaits', 'Daily Internet'],
 ])('"%s" finds %s', async (text, expectedTitle) => {

@@ -50,7 +50,7 @@ function SuggestedWords({ onSelect }) {
     t({ message: 'Bundle', context: 'search word' }),
     t({ message: 'Airtime', context: 'search word' }),
     t({ message: 'Water', context: 'search word' }),
-    t({ message: 'Fibre', context: 'search word' }),
+    t`Fiber`,
   ];
   const options = words.map((word) => ({ value: word, label: word }));
   return <ChoicePills options={options} onChange={onSelect} />;

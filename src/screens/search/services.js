@@ -115,7 +115,7 @@ export const SERVICES = [
   {
     route: 'Invoice',
     icon: Router,
-    getLabel: () => t`Landline and fibre bill`,
+    getLabel: () => t`Landline or fiber invoice`,
     keywords: 'payer factures fibre fixe box wifi internet maison pay bills fiber landline home',
   },
   {
@@ -128,7 +128,7 @@ export const SERVICES = [
   {
     route: 'Ecards',
     icon: Gamepad2,
-    getLabel: () => t`Games and e-cards`,
+    getLabel: () => t`Games & e-cards`,
     keywords: 'jeux e-cartes cadeaux games gaming e-cards gift',
   },
   {
@@ -165,7 +165,7 @@ export const SERVICES = [
   {
     route: 'Tv',
     icon: Tv,
-    getLabel: () => t`TV and VOD`,
+    getLabel: () => t`TV & VOD`,
     keywords:
       'tv télévision vod films séries chaînes réabonnement abonnement streaming movies channels subscription',
   },

@@ -39,10 +39,10 @@ export const SAMPLE_PRODUCTS = [
   {
     id: 'box-fibre-6',
     category: 'fiber_box',
-    name: { fr: 'Box Fibre Wi-Fi 6', en: 'Wi-Fi 6 Fibre Box' },
+    name: { fr: 'Box Fibre Wi-Fi 6', en: 'Wi-Fi 6 Fiber Box' },
     description: {
       fr: 'Toute la maison connectée en même temps. Fonctionne avec votre abonnement fibre.',
-      en: 'The whole home online at once. Works with your fibre subscription.',
+      en: 'The whole home online at once. Works with your fiber subscription.',
     },
     highlights: [
       { fr: 'Jusqu’à 1 Gbit/s', en: 'Up to 1 Gbps' },
@@ -146,7 +146,7 @@ export const SAMPLE_PRODUCTS = [
   {
     id: 'box-fibre-duo',
     category: 'fiber_box',
-    name: { fr: 'Box Fibre Duo avec répéteur', en: 'Duo Fibre Box with extender' },
+    name: { fr: 'Box Fibre Duo avec répéteur', en: 'Duo Fiber Box with extender' },
     description: {
       fr: 'Le Wi-Fi du salon jusqu’à la cour, sans changer de réseau.',
       en: 'Wi-Fi from the living room to the yard, on a single network.',

@@ -13,7 +13,7 @@ const LOW_STOCK_COUNT = 5;
 export const CATEGORY_DETAILS = {
   smartphone: { icon: Smartphone, getLabel: () => t`Smartphones` },
   tablet: { icon: Tablet, getLabel: () => t`Tablets` },
-  fiber_box: { icon: Router, getLabel: () => t`Fibre boxes` },
+  fiber_box: { icon: Router, getLabel: () => t`Fiber boxes` },
   accessory: { icon: Headphones, getLabel: () => t`Accessories` },
   landline: { icon: Phone, getLabel: () => t`Landline phones` },
 };
