@@ -109,6 +109,14 @@ test('a reference that was paid twice is saved once, with the last amount', asyn
   );
 });
 
+test('pump and booking numbers are not saved for another payment', async () => {
+  const user = await createPayer();
+  await payBiller(user, { billerId: 'ivoluz-cocody', reference: '3' });
+  await payBiller(user, { billerId: 'scene-ebene', reference: 'R5555' });
+
+  assert.deepEqual(await listDocuments('billerAccounts', user), []);
+});
+
 test('a prepaid meter payment returns a 20-digit token and its energy', async () => {
   const { details } = await payBiller(await createPayer(), METER, 10_000);
 

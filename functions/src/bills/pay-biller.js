@@ -4,6 +4,9 @@ import { amountSchema } from '../runtime/schemas.js';
 import { BILLER_ACCOUNT_FIELDS, getBillerParty, resolveBillerAccount } from './billers.js';
 import { parseMeterTokens } from './meter-tokens.js';
 
+// A pump or booking number identifies one sale: paid again, it could be another customer's.
+const SINGLE_USE_CATEGORIES = ['fuel', 'tickets'];
+
 /** Stores the paid reference, so that the app offers it again. */
 function saveBillerAccount({ db }, dbTransaction, { userId, amountXof, createdAt, details }) {
   const { billerId, customerReference, holderName } = details;
@@ -56,8 +59,11 @@ export const payBillerKind = {
     !details.issuesMeterTokens || parseMeterTokens(metadata).meterTokens.length > 0,
 
   fulfill(context, dbTransaction, transaction, outcome) {
-    saveBillerAccount(context, dbTransaction, transaction);
-    return transaction.details.issuesMeterTokens ? parseMeterTokens(outcome.metadata) : {};
+    const { category, issuesMeterTokens } = transaction.details;
+    if (!SINGLE_USE_CATEGORIES.includes(category)) {
+      saveBillerAccount(context, dbTransaction, transaction);
+    }
+    return issuesMeterTokens ? parseMeterTokens(outcome.metadata) : {};
   },
 
   revoke(context, dbTransaction, { id, details }) {
