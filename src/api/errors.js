@@ -27,6 +27,11 @@ export function isOutcomeUnknown(error) {
   return isConnectionError(error) || error.reason === 'SERVER_ERROR';
 }
 
+/** Reports whether the request that ended with `error` can succeed if it is repeated at once. */
+export function isTransientError(error) {
+  return isOutcomeUnknown(error) || error.reason === 'BUSY';
+}
+
 /** Settles like `promise`, or rejects with TIMEOUT after `timeoutMs`. */
 export function applyTimeout(promise, timeoutMs) {
   let timer;

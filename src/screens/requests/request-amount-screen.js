@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 
-import { isOutcomeUnknown } from '../../api/errors';
+import { isTransientError } from '../../api/errors';
 import AmountForm from '../../components/amount-form';
 import ErrorNotice from '../../components/error-notice';
 import { useAction } from '../../hooks/use-action';
@@ -39,7 +39,7 @@ export default function RequestAmountScreen({ navigation, route }) {
     resetToScreen(navigation, 'MoneyRequest', { moneyRequestId: id });
   });
 
-  if (lookup.error && !isOutcomeUnknown(lookup.error)) {
+  if (lookup.error && !isTransientError(lookup.error)) {
     return <RefusedRecipient title={t`Request money`} msisdn={msisdn} error={lookup.error} />;
   }
   return (

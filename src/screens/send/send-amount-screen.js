@@ -6,7 +6,7 @@ import {
   MIN_TRANSFER_XOF,
 } from '@tama/functions/domain/fees';
 
-import { isOutcomeUnknown } from '../../api/errors';
+import { isTransientError } from '../../api/errors';
 import AmountForm from '../../components/amount-form';
 import { useBalanceQuery } from '../../hooks/use-account';
 import { useLookup } from '../../hooks/use-lookup';
@@ -55,7 +55,7 @@ export default function SendAmountScreen({ route }) {
     return fundingError && getErrorMessage(fundingError);
   }
 
-  if (error && !isOutcomeUnknown(error)) {
+  if (error && !isTransientError(error)) {
     return <RefusedRecipient title={t`Send money`} msisdn={msisdn} error={error} />;
   }
   return (
