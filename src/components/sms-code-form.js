@@ -10,10 +10,10 @@ import { getErrorMessage } from '../utils/error-messages';
 import CountdownText from './countdown-text';
 import ErrorNotice from './error-notice';
 import ActionButton from './ui/action-button';
+import CodeField from './ui/code-field';
 import FlexBox from './ui/flex-box';
 import ScreenLayout from './ui/screen-layout';
 import StyledText from './ui/styled-text';
-import TextField from './ui/text-field';
 
 const CODE_LENGTH = 6;
 
@@ -59,16 +59,15 @@ export default function SmsCodeForm({ msisdn, onSubmit, onResend }) {
         <StyledText variant="display" role="heading">{t`Enter the code`}</StyledText>
         <StyledText color="textSecondary">{t`We sent a 6-digit code by SMS to ${number}.`}</StyledText>
       </FlexBox>
-      <TextField
+      <CodeField
         label={t`SMS code`}
         value={code}
+        digitCount={CODE_LENGTH}
         onChangeText={handleChangeText}
         errorMessage={submission.error && getErrorMessage(submission.error)}
-        keyboardType="number-pad"
         autoComplete="sms-otp"
         textContentType="oneTimeCode"
         autoFocus
-        style={{ fontSize: 26, letterSpacing: 10, textAlign: 'center' }}
       />
       <ErrorNotice error={resend.error} />
       {isResendDelayed ? (
