@@ -15,6 +15,7 @@ import {
   isMeasuredInData,
   TRANSACTION_STATES,
 } from '../../utils/transaction-labels';
+import OutcomeNotice from './outcome-notice';
 import { getReceiptPresenter } from './receipt-presenters';
 
 function listAmountRows(transaction) {
@@ -45,6 +46,7 @@ export default function ReceiptCard({ ref, transaction, isNew }) {
         <StatusPill tone={tone} label={getLabel()} />
       </FlexBox>
       <DashedDivider />
+      <OutcomeNotice transaction={transaction} />
       {Highlight && transaction.state === 'succeeded' && (
         <Highlight transaction={transaction} isNew={isNew} />
       )}

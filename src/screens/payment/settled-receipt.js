@@ -11,7 +11,6 @@ import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-query';
 import { useRuntime, useStatus } from '../../hooks/use-runtime';
 import OutcomeHero from './outcome-hero';
-import OutcomeNotice from './outcome-notice';
 import ReceiptCard from './receipt-card';
 import { getReceiptPresenter } from './receipt-presenters';
 
@@ -90,7 +89,6 @@ export default function SettledReceipt({ transaction, isNew }) {
         <PrivateHighlight transaction={transaction} isNew={isNew} />
       )}
       <ReceiptCard ref={cardRef} transaction={transaction} isNew={isNew} />
-      <OutcomeNotice transaction={transaction} />
       {sharing.error && (
         <NoticeBanner tone="error">{t`The receipt could not be shared. Try again.`}</NoticeBanner>
       )}
