@@ -1,14 +1,18 @@
+import { View } from 'react-native';
+
 import { RADIUS, SPACE } from '../../constants/design-tokens';
 import { createThemedStyles } from '../../hooks/use-theme-tokens';
 import FlexBox from './flex-box';
 import SoundRings from './sound-rings';
 
-/** A navy card with the brand's rings. `gap` is a key of SPACE. */
-export default function HeroCard({ gap = 'md', style, children }) {
+/** A navy card with the brand's rings, in its corner or `isCentered`. Other props go to FlexBox. */
+export default function HeroCard({ gap = 'md', isCentered, style, children, ...props }) {
   const styles = useStyles();
   return (
-    <FlexBox gap={gap} style={[styles.card, style]}>
-      <SoundRings style={styles.rings} />
+    <FlexBox gap={gap} style={[styles.card, style]} {...props}>
+      <View style={styles.backdrop}>
+        <SoundRings style={!isCentered && styles.cornerRings} />
+      </View>
       {children}
     </FlexBox>
   );
@@ -21,5 +25,6 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.header,
   },
-  rings: { top: -110, right: -110 },
+  backdrop: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  cornerRings: { top: -110, right: -110 },
 }));

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import FlexBox from '../../../components/ui/flex-box';
-import SoundRings from '../../../components/ui/sound-rings';
+import HeroCard from '../../../components/ui/hero-card';
 import StyledText from '../../../components/ui/styled-text';
-import { RADIUS, SPACE } from '../../../constants/design-tokens';
-import { createThemedStyles } from '../../../hooks/use-theme-tokens';
+import { SPACE } from '../../../constants/design-tokens';
 import LivePill from './live-pill';
 import { describeMatch, formatScore } from './match-labels';
 import TeamCrest from './team-crest';
@@ -21,9 +20,9 @@ function TeamColumn({ teamName }) {
 }
 
 export default function LiveScoreboard({ match }) {
-  const styles = useStyles();
   return (
-    <FlexBox
+    <HeroCard
+      isCentered
       isRow
       align="flex-start"
       gap="sm"
@@ -31,9 +30,6 @@ export default function LiveScoreboard({ match }) {
       aria-label={describeMatch(match)}
       style={styles.board}
     >
-      <FlexBox align="center" justify="center" style={StyleSheet.absoluteFill}>
-        <SoundRings />
-      </FlexBox>
       <TeamColumn teamName={match.home} />
       <FlexBox align="center" gap="sm">
         <StyledText variant="hero" color="onHeader" style={styles.score}>
@@ -42,17 +38,11 @@ export default function LiveScoreboard({ match }) {
         <LivePill match={match} />
       </FlexBox>
       <TeamColumn teamName={match.away} />
-    </FlexBox>
+    </HeroCard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  board: {
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xl,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-    backgroundColor: colors.header,
-  },
+const styles = StyleSheet.create({
+  board: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xl },
   score: { fontVariant: ['tabular-nums'] },
-}));
+});
