@@ -49,7 +49,12 @@ export default function AmountForm({
   const footer = (
     <>
       {options.length > 0 && (
-        <ChoicePills isCentered options={options} value={amountXof} onChange={field.onChange} />
+        <ChoicePills
+          justify="center"
+          options={options}
+          value={amountXof}
+          onChange={field.onChange}
+        />
       )}
       <ActionButton
         label={getSubmitLabel(amountXof)}

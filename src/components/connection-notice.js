@@ -32,7 +32,7 @@ export default function ConnectionNotice({ queries = [] }) {
       title={t`Couldn't refresh`}
       action={{ label: t`Try again`, onPress: retryQueries }}
     >
-      {describeAge(failedQueries[0]) && `· ${describeAge(failedQueries[0])}`}
+      {describeAge(failedQueries[0]) && `\n${describeAge(failedQueries[0])}`}
     </NoticeBanner>
   );
 }

@@ -61,7 +61,7 @@ export default function QueryList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg },
   header: { gap: SPACE.md, paddingTop: 6, paddingBottom: SPACE.md },
   footer: { paddingVertical: SPACE.lg },
 });

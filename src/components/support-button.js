@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useRuntime } from '../hooks/use-runtime';
+import { maskMobileNumber } from '../utils/number-mask';
 import CodePanel from './code-panel';
 import ActionButton from './ui/action-button';
 import BottomSheet from './ui/bottom-sheet';
@@ -11,7 +12,8 @@ import StyledText from './ui/styled-text';
 export default function SupportButton({ label = t`Contact support`, variant = 'secondary', icon }) {
   const { config, device } = useRuntime();
   const [isFallbackShown, setIsFallbackShown] = useState(false);
-  const { supportUrl, supportPhoneNumber } = config;
+  const { supportUrl } = config;
+  const supportPhoneNumber = maskMobileNumber(config.supportPhoneNumber);
 
   async function openSupportGroup() {
     setIsFallbackShown(!(await device.links.openUrl(supportUrl)));
@@ -27,7 +29,7 @@ export default function SupportButton({ label = t`Contact support`, variant = 's
           <CodePanel label={t`Support group`} code={supportUrl} />
           <ActionButton
             label={t`Call ${supportPhoneNumber}`}
-            onPress={() => device.links.openUrl(`tel:${supportPhoneNumber}`)}
+            onPress={() => device.links.openUrl(`tel:${config.supportPhoneNumber}`)}
           />
         </BottomSheet>
       )}

@@ -7,7 +7,6 @@ const BRAND_COLORS = {
   headerRing: 'rgba(255, 255, 255, 0.07)',
   successOnHeader: '#34d399',
   errorOnHeader: '#fca5a5',
-  scrim: 'rgba(6, 16, 46, 0.62)',
   transparent: 'transparent',
 };
 
@@ -33,6 +32,7 @@ export const LIGHT_COLORS = {
   roseSurface: '#fce7f3',
   neutral: '#475569',
   neutralSurface: '#e8edf5',
+  scrim: 'rgba(6, 16, 46, 0.62)',
 };
 
 export const DARK_COLORS = {
@@ -57,6 +57,7 @@ export const DARK_COLORS = {
   roseSurface: '#43162f',
   neutral: '#b8c5d9',
   neutralSurface: '#22304f',
+  scrim: 'rgba(0, 0, 0, 0.72)',
 };
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -34,6 +34,17 @@ test('a news article opens with each of its paragraphs', async () => {
   }
 });
 
+test('a scrolled article keeps its title in a bar at the top', async () => {
+  const [{ title, body }] = NEWS;
+  await openLifestyle();
+  await pressButton(title.en);
+  const paragraph = await screen.findByText(body.en.split('\n\n')[0]);
+
+  fireEvent.scroll(paragraph, { nativeEvent: { contentOffset: { y: 400 } } });
+
+  expect(screen.getAllByRole('heading', { name: title.en })).toHaveLength(2);
+});
+
 test('a track opens its outside link', async () => {
   const { phone } = await openLifestyle();
   await pressButton(PLAYLIST_TITLE);

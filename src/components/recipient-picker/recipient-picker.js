@@ -8,16 +8,19 @@ import {
 import { matchesSearchQuery } from '@tama/functions/domain/search-text';
 import Search from 'lucide-react-native/icons/search';
 import SquareUserRound from 'lucide-react-native/icons/square-user-round';
+import Star from 'lucide-react-native/icons/star';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 
 import { useRecentRecipients, useSavedContacts } from '../../hooks/use-contacts';
+import { useIsOnline } from '../../hooks/use-runtime';
 import { getErrorMessage } from '../../utils/error-messages';
 import { maskMobileNumber } from '../../utils/number-mask';
 import ConnectionNotice from '../connection-notice';
 import ContactAvatar from '../ui/contact-avatar';
 import IconButton from '../ui/icon-button';
 import ListRow from '../ui/list-row';
+import NoticeBanner from '../ui/notice-banner';
 import ScreenLayout from '../ui/screen-layout';
 import SectionTitle from '../ui/section-title';
 import StateMessage from '../ui/state-message';
@@ -25,6 +28,7 @@ import SurfaceCard from '../ui/surface-card';
 import TextField from '../ui/text-field';
 import ThemedIcon from '../ui/themed-icon';
 import FavoriteStrip from './favorite-strip';
+import FavoriteStripSkeleton from './favorite-strip-skeleton';
 import { useAddressBook } from './use-address-book';
 
 function findRecipients(recipients, text) {
@@ -59,6 +63,17 @@ function RecipientRows({ recipients, onSelect }) {
   );
 }
 
+function Favorites({ query: { data, error }, onSelect }) {
+  const isOnline = useIsOnline();
+  if (!data) return isOnline && !error && <FavoriteStripSkeleton />;
+  if (data.length > 0) return <FavoriteStrip contacts={data} onSelect={onSelect} />;
+  return (
+    <NoticeBanner
+      icon={Star}
+    >{t`Save the people you often send money or airtime to.`}</NoticeBanner>
+  );
+}
+
 /**
  * A whole screen that picks a person: typed, from the address book, a favourite or a recent one.
  * It calls `onSelect({ name, msisdn })`; `name` can be null, and is not the registered name.
@@ -70,7 +85,8 @@ export default function RecipientPicker({
   children,
 }) {
   const navigation = useNavigation();
-  const favorites = useSavedContacts().data ?? [];
+  const favoritesQuery = useSavedContacts();
+  const favorites = favoritesQuery.data ?? [];
   const recents = useRecentRecipients();
   const { openAddressBook, feedback } = useAddressBook(onSelect);
   const [text, setText] = useState('');
@@ -90,7 +106,7 @@ export default function RecipientPicker({
 
   return (
     <ScreenLayout title={title}>
-      <ConnectionNotice />
+      <ConnectionNotice queries={[favoritesQuery]} />
       <TextField
         label={t`Name or number`}
         placeholder={t`Name or number`}
@@ -123,7 +139,7 @@ export default function RecipientPicker({
               onPress: () => navigation.navigate('Favorites'),
             }}
           />
-          {favorites.length > 0 && <FavoriteStrip contacts={favorites} onSelect={onSelect} />}
+          <Favorites query={favoritesQuery} onSelect={onSelect} />
           {recents.length > 0 && <SectionTitle title={t`Recent`} />}
         </>
       )}

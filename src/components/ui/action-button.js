@@ -15,6 +15,13 @@ const VARIANTS = {
   link: { background: 'transparent', color: 'primary' },
 };
 
+// A disabled main button can state its reason, such as "Sold out", so its label stays legible.
+const DISABLED_PRIMARY = {
+  background: 'neutralSurface',
+  color: 'textSecondary',
+  disabledOpacity: 1,
+};
+
 export default function ActionButton({
   label,
   accessibilityLabel = label,
@@ -27,12 +34,14 @@ export default function ActionButton({
   style,
 }) {
   const { colors } = useThemeTokens();
-  const { background, color } = VARIANTS[variant];
+  const { background, color, disabledOpacity } =
+    isDisabled && variant === 'primary' ? DISABLED_PRIMARY : VARIANTS[variant];
   return (
     <PressableArea
       label={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled}
+      disabledOpacity={disabledOpacity}
       onPress={() => !isLoading && onPress()}
       style={[
         styles.button,

@@ -6,7 +6,7 @@ import PressableArea from './pressable-area';
 import StyledText from './styled-text';
 
 /** A scrolling row of `options`, each `{ value, label }`. It extends to the edges of the screen. */
-export default function ChoicePills({ options, value, onChange, isCentered }) {
+export default function ChoicePills({ options, value, onChange, justify }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -14,7 +14,7 @@ export default function ChoicePills({ options, value, onChange, isCentered }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={[styles.content, isCentered && styles.centered]}
+      contentContainerStyle={[styles.content, { justifyContent: justify }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -40,8 +40,7 @@ export default function ChoicePills({ options, value, onChange, isCentered }) {
 
 const useStyles = createThemedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg, marginVertical: -6 },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  centered: { flexGrow: 1, justifyContent: 'center' },
+  content: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pill: {
     paddingHorizontal: 14,

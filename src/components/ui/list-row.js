@@ -11,6 +11,7 @@ import ThemedIcon from './themed-icon';
 export default function ListRow({
   leading,
   title,
+  titleLineCount = 2,
   subtitle,
   trailing,
   label,
@@ -22,7 +23,7 @@ export default function ListRow({
     <>
       {leading}
       <FlexBox isFlexible>
-        <StyledText variant="bodyStrong" numberOfLines={2}>
+        <StyledText variant="bodyStrong" numberOfLines={titleLineCount}>
           {title}
         </StyledText>
         {subtitle ? (

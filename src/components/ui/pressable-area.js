@@ -9,6 +9,7 @@ export default function PressableArea({
   label,
   role = 'button',
   isDisabled,
+  disabledOpacity = DISABLED_OPACITY,
   onPress,
   style,
   ...props
@@ -22,7 +23,7 @@ export default function PressableArea({
       onPress={() => onPress()}
       style={({ pressed }) => [
         style,
-        { opacity: isDisabled ? DISABLED_OPACITY : getOpacity(pressed) },
+        { opacity: isDisabled ? disabledOpacity : getOpacity(pressed) },
       ]}
       {...props}
     />

@@ -35,7 +35,7 @@ export default function FavoritesScreen() {
   );
   return (
     <ScreenLayout title={t`Favourites`} footer={footer} onRefresh={contacts.refresh}>
-      <ConnectionNotice queries={[contacts]} />
+      {contacts.data && <ConnectionNotice queries={[contacts]} />}
       <QueryContent
         query={contacts}
         empty={{

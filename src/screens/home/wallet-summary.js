@@ -29,7 +29,7 @@ function WalletBalance({ isCompact }) {
     <PressableArea
       label={isVisible ? t`Wallet balance: ${balance}. Hide it` : t`Show the wallet balance`}
       onPress={() => statusStore.setState({ isBalanceVisible: !isVisible })}
-      style={styles.balance}
+      style={[styles.balance, isCompact && styles.compactBalance]}
     >
       <StyledText variant="small" color="onHeaderSecondary">
         {isCompact ? t`Wallet` : t`Available balance`}
@@ -54,7 +54,11 @@ export default function WalletSummary({ isCompact }) {
   const isOnline = useIsOnline();
   if (useUser()?.hasWallet === false) return null;
 
-  const buttonProps = { isCompact, isDisabled: !isOnline, style: !isCompact && styles.wideButton };
+  const buttonProps = {
+    isCompact,
+    isDisabled: !isOnline,
+    style: isCompact ? styles.fill : styles.wideButton,
+  };
   return (
     <FlexBox
       isRow={isCompact}
@@ -62,7 +66,7 @@ export default function WalletSummary({ isCompact }) {
       style={isCompact && styles.wrappingRow}
     >
       <WalletBalance isCompact={isCompact} />
-      <FlexBox isRow gap="sm">
+      <FlexBox isRow gap="sm" style={styles.fill}>
         <ActionButton
           variant="onHeader"
           icon={SendHorizontal}
@@ -84,6 +88,9 @@ export default function WalletSummary({ isCompact }) {
 
 const styles = StyleSheet.create({
   balance: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  // The balance takes a shared row's free width, so the buttons widen only on a row of their own.
+  compactBalance: { flexGrow: 1000 },
+  fill: { flexGrow: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
   wideButton: { flex: 1, paddingHorizontal: SPACE.sm },
 });

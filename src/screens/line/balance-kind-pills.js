@@ -8,5 +8,5 @@ export default function BalanceKindPills({ value, onChange }) {
     { value: 'airtime', label: t`Airtime` },
     { value: 'data', label: t`Data` },
   ];
-  return <ChoicePills isCentered options={options} value={value} onChange={onChange} />;
+  return <ChoicePills justify="center" options={options} value={value} onChange={onChange} />;
 }

@@ -6,8 +6,10 @@ import Wifi from 'lucide-react-native/icons/wifi';
 
 import ScreenLayout from '../../components/ui/screen-layout';
 import SectionTitle from '../../components/ui/section-title';
+import SkeletonBlock from '../../components/ui/skeleton-block';
 import SurfaceCard from '../../components/ui/surface-card';
 import TileGrid from '../../components/ui/tile-grid';
+import { RADIUS } from '../../constants/design-tokens';
 import { useIsOnline } from '../../hooks/use-runtime';
 import AccountNotices from '../home/account-notices';
 import HomeHeader from '../home/home-header';
@@ -19,11 +21,14 @@ import PromotionCarousel from './overview/promotion-carousel';
 import { useLineOverview } from './overview/use-line-overview';
 import { usePassPurchase } from './passes/use-pass-purchase';
 
+const PROMOTION_HEIGHT = 128;
+
 export default function LineTab({ navigation }) {
   const isOnline = useIsOnline();
   const { balance, promotions, activePasses, queries, refresh } = useLineOverview();
   const { buyPass, ussdSheet } = usePassPurchase();
   const isOperatorLine = balance?.isOperatorLine !== false;
+  const isLoading = isOnline && !activePasses.data && !activePasses.error;
   const openScreen = (name) => () => navigation.navigate(name);
 
   // Passes stays enabled offline, where it gives the USSD codes.
@@ -57,6 +62,7 @@ export default function LineTab({ navigation }) {
       <TileGrid tiles={tiles} columnCount={tiles.length} />
       {isOperatorLine && (
         <>
+          {isLoading && <SkeletonBlock height={PROMOTION_HEIGHT} radius={RADIUS.card} />}
           <PromotionCarousel passes={promotions} onSelect={buyPass} />
           <SectionTitle
             title={t`My active passes`}

@@ -8,6 +8,7 @@ import FlexBox from '../../components/ui/flex-box';
 import IconBadge from '../../components/ui/icon-badge';
 import ListRow from '../../components/ui/list-row';
 import NoticeBanner from '../../components/ui/notice-banner';
+import StyledText from '../../components/ui/styled-text';
 import { formatXof } from '../../utils/format-values';
 import {
   formatTransactionTotal,
@@ -32,6 +33,7 @@ export default function PaymentSummary({ payment, onSelectFundingSource }) {
           )
         }
         title={name}
+        titleLineCount={4}
         subtitle={subtitle}
         trailing={isFirstTime && <RecipientMark isFirstTime />}
         style={{ minHeight: 0, paddingVertical: 0 }}
@@ -60,12 +62,17 @@ export default function PaymentSummary({ payment, onSelectFundingSource }) {
         />
       </FlexBox>
       {fundingSources.length > 1 && (
-        <ChoicePills
-          isCentered
-          options={fundingSources.map((value) => ({ value, label: getFundingLabel(value) }))}
-          value={fundingSource}
-          onChange={onSelectFundingSource}
-        />
+        <FlexBox isRow gap="lg">
+          <StyledText color="textSecondary">{t`Pay with`}</StyledText>
+          <FlexBox isFlexible>
+            <ChoicePills
+              justify="flex-end"
+              options={fundingSources.map((value) => ({ value, label: getFundingLabel(value) }))}
+              value={fundingSource}
+              onChange={onSelectFundingSource}
+            />
+          </FlexBox>
+        </FlexBox>
       )}
     </>
   );

@@ -34,7 +34,7 @@ export default function ProfileScreen({ navigation }) {
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <ScreenLayout hero={<ProfileHero user={userQuery.data} />}>
+    <ScreenLayout title={t`Profile`} hero={<ProfileHero user={userQuery.data} />}>
       <ConnectionNotice queries={[userQuery]} />
       <PendingResetNotice />
       <SurfaceCard isList>

@@ -50,7 +50,12 @@ export default function DataTransferForm({ availableMb, onSubmit, children, ...l
 
   const footer = (
     <>
-      <ChoicePills isCentered options={presets} value={field.value} onChange={field.onChange} />
+      <ChoicePills
+        justify="center"
+        options={presets}
+        value={field.value}
+        onChange={field.onChange}
+      />
       <ActionButton
         label={t`Continue`}
         isDisabled={!field.value || Boolean(shortfallMessage) || !isOnline}

@@ -67,7 +67,11 @@ export default function EcardProductScreen({ route }) {
   const { icon } = ECARD_CATEGORIES[product.category];
 
   return (
-    <ScreenLayout hero={<ArtworkHero imageUrl={product.imageUrl} icon={icon} />} footer={footer}>
+    <ScreenLayout
+      title={product.name}
+      hero={<ArtworkHero imageUrl={product.imageUrl} icon={icon} />}
+      footer={footer}
+    >
       <ConnectionNotice queries={[query]} />
       <FlexBox gap="xs">
         <StyledText variant="display" role="heading">

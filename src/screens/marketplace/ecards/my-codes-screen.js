@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 
 import QueryList from '../../../components/query-list';
 import ScreenLayout from '../../../components/ui/screen-layout';
+import SkeletonCards from '../../../components/ui/skeleton-cards';
 import StyledText from '../../../components/ui/styled-text';
 import { SPACE } from '../../../constants/design-tokens';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -37,6 +38,7 @@ export default function MyCodesScreen({ navigation }) {
       <QueryList
         query={query}
         header={header}
+        skeleton={<SkeletonCards />}
         empty={empty}
         renderItem={({ item }) => (
           <CodeCard

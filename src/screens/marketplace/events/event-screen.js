@@ -56,7 +56,7 @@ export default function EventScreen({ route }) {
     </EventPoster>
   );
   return (
-    <ScreenLayout hero={hero} footer={renderFooter()}>
+    <ScreenLayout title={localizeText(event.title)} hero={hero} footer={renderFooter()}>
       <ConnectionNotice queries={[query]} />
       {closureReason && (
         <NoticeBanner tone="warning">{getErrorMessage({ reason: closureReason })}</NoticeBanner>

@@ -4,6 +4,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { getTicketsQuery } from '../../../api/queries/shop';
 import QueryList from '../../../components/query-list';
 import ScreenLayout from '../../../components/ui/screen-layout';
+import SkeletonCards from '../../../components/ui/skeleton-cards';
 import StyledText from '../../../components/ui/styled-text';
 import { SPACE } from '../../../constants/design-tokens';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
@@ -56,6 +57,7 @@ export default function MyTicketsScreen({ navigation }) {
     <ScreenLayout variant="list" title={t`My tickets`}>
       <QueryList
         query={{ ...query, data: rows.length > 0 ? rows : query.data }}
+        skeleton={<SkeletonCards />}
         empty={empty}
         getItemType={(item) => (item.heading ? 'heading' : 'purchase')}
         renderItem={renderRow}

@@ -18,14 +18,14 @@ import { TICKET_STATES } from './event-labels';
 import EventPoster from './event-poster';
 
 const NOTCH_SIZE = 24;
-// Below this window height the artwork shrinks, so that the whole QR code shows without scrolling.
+// Below this window height the artwork and the QR code shrink, so that the ticket shows without scrolling.
 const SHORT_WINDOW_HEIGHT = 720;
 
 /** The QR code of a valid ticket, or the reason why the ticket no longer has one. */
-function AdmissionCode({ ticket }) {
+function AdmissionCode({ ticket, size }) {
   const { state, qrPayload, sequenceNumber, usedAt, refundedAt } = ticket;
   if (state === 'valid') {
-    return <QrCode value={qrPayload} label={t`QR code of ticket ${sequenceNumber}`} size={240} />;
+    return <QrCode value={qrPayload} label={t`QR code of ticket ${sequenceNumber}`} size={size} />;
   }
   const isUsed = state === 'used';
   const date = formatDateTime(isUsed ? usedAt : refundedAt);
@@ -66,7 +66,7 @@ export default function TicketCard({ ref, ticket }) {
         </FlexBox>
         <View style={styles.notch} />
       </FlexBox>
-      <AdmissionCode ticket={ticket} />
+      <AdmissionCode ticket={ticket} size={isWindowShort ? 200 : 240} />
       <FlexBox isRow gap="sm" justify="center" style={styles.status}>
         <StatusPill tone={TICKET_STATES[state].tone} label={TICKET_STATES[state].getLabel()} />
         <StyledText variant="small" color="textSecondary" selectable>

@@ -27,6 +27,7 @@ export default function ArticleScreen({ route }) {
   return (
     <ScreenLayout
       background="surface"
+      title={localizeText(article.title)}
       hero={<ArtworkHero imageUrl={article.imageUrl} icon={icon} />}
     >
       <FlexBox gap="sm">

@@ -15,6 +15,7 @@ import SurfaceCard from '../../../components/ui/surface-card';
 import { SPACE } from '../../../constants/design-tokens';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { localizeText } from '../../../utils/format-values';
+import CardSkeleton from '../card-skeleton';
 import LiveScoreboard from './live-scoreboard';
 import { formatMatchDay } from './match-labels';
 import MatchRow from './match-row';
@@ -97,6 +98,7 @@ export default function ScoresScreen() {
         query={query}
         items={query.data && groupMatches(query.data)}
         header={<ChoicePills options={options} value={state} onChange={setState} />}
+        skeleton={state === 'live' ? <CardSkeleton rowCount={3} imageHeight={140} /> : undefined}
         empty={emptyStates[state]}
         renderItem={({ item }) => <LeagueGroup matches={item.matches} />}
       />

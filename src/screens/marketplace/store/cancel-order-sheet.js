@@ -23,16 +23,17 @@ export default function CancelOrderSheet({ order, onClose }) {
     <>
       <ErrorNotice error={cancellation.error} />
       <ActionButton
+        variant="secondary"
+        label={t`Keep my order`}
+        isDisabled={cancellation.isRunning}
+        onPress={onClose}
+      />
+      <ActionButton
         variant="danger"
         label={t`Yes, cancel the order`}
         isDisabled={!isOnline}
         isLoading={cancellation.isRunning}
         onPress={cancellation.run}
-      />
-      <ActionButton
-        label={t`Keep my order`}
-        isDisabled={cancellation.isRunning}
-        onPress={onClose}
       />
     </>
   );

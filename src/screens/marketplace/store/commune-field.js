@@ -4,13 +4,14 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import BottomSheet from '../../../components/ui/bottom-sheet';
 import FlexBox from '../../../components/ui/flex-box';
 import ListRow from '../../../components/ui/list-row';
 import PressableArea from '../../../components/ui/pressable-area';
 import StyledText from '../../../components/ui/styled-text';
+import SurfaceCard from '../../../components/ui/surface-card';
 import ThemedIcon from '../../../components/ui/themed-icon';
 import { BUTTON_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '../../../constants/design-tokens';
 import { createThemedStyles } from '../../../hooks/use-theme-tokens';
@@ -75,7 +76,7 @@ export default function CommuneField({ control, validate, subtotalXof }) {
       )}
       {isListShown && (
         <BottomSheet title={t`Communes and delivery fees`} onClose={() => setIsListShown(false)}>
-          <View role="radiogroup">
+          <SurfaceCard isList role="radiogroup">
             {COMMUNES.map((commune) => (
               <CommuneOption
                 key={commune}
@@ -85,7 +86,7 @@ export default function CommuneField({ control, validate, subtotalXof }) {
                 onSelect={() => selectCommune(commune)}
               />
             ))}
-          </View>
+          </SurfaceCard>
         </BottomSheet>
       )}
     </FlexBox>

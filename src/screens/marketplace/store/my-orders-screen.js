@@ -4,6 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import { getOrdersQuery } from '../../../api/queries/shop';
 import QueryList from '../../../components/query-list';
 import ScreenLayout from '../../../components/ui/screen-layout';
+import SkeletonCards from '../../../components/ui/skeleton-cards';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
 import { useUserId } from '../../../hooks/use-runtime';
 import OrderCard from './order-card';
@@ -23,6 +24,7 @@ export default function MyOrdersScreen({ navigation }) {
     <ScreenLayout variant="list" title={t`My orders`}>
       <QueryList
         query={query}
+        skeleton={<SkeletonCards />}
         empty={empty}
         renderItem={({ item }) => <OrderCard order={item} />}
       />

@@ -82,7 +82,11 @@ export default function TvPlanScreen({ route }) {
     </>
   );
   return (
-    <ScreenLayout hero={<ArtworkHero imageUrl={plan.imageUrl} icon={Tv} />} footer={footer}>
+    <ScreenLayout
+      title={localizeText(plan.name)}
+      hero={<ArtworkHero imageUrl={plan.imageUrl} icon={Tv} />}
+      footer={footer}
+    >
       <ConnectionNotice queries={[subscriptions]} />
       <FlexBox gap="xs">
         <StyledText variant="display" role="heading">
