@@ -1,15 +1,30 @@
 import { join } from 'node:path';
 
+import { refuseReads, suspendReads, suspendRequests } from './read-faults.mjs';
+
 const SAFE_AREA_INSETS = { top: 36, bottom: 16 };
 const STEP_TIMEOUT_MS = 20_000;
 const SETTLE_DELAY_MS = 450;
 
 /** Returns the steps with which a scenario drives the browser preview and saves its screens. */
 export function createPreviewDriver({ browser, previewUrl, backend, outputDirectory }) {
+  const { db } = backend.context;
   let page;
+  let areReadsDenied = false;
 
   async function closeApp() {
     await page?.context().close();
+    if (areReadsDenied) await backend.actions.setReadsDenied({ isDenied: false });
+    areReadsDenied = false;
+  }
+
+  /** Makes each later read stay 'suspended' or be 'refused', until the next launch. */
+  async function setReadFault(readFault) {
+    if (readFault === 'suspended') await suspendReads(page);
+    if (readFault === 'refused') {
+      await refuseReads(page, backend.actions);
+      areReadsDenied = true;
+    }
   }
 
   /** Starts the app on a new phone, signed in as `user` if one is given. Returns the Playwright page. */
@@ -21,6 +36,7 @@ export function createPreviewDriver({ browser, previewUrl, backend, outputDirect
     height = 780,
     phoneState,
     durations,
+    readFault,
   } = {}) {
     await closeApp();
     const context = await browser.newContext({
@@ -48,6 +64,7 @@ export function createPreviewDriver({ browser, previewUrl, backend, outputDirect
     };
     const preview = { connection: backend.connection, session, phoneState, durations };
     await page.addInitScript((value) => Object.assign(window, { tamaPreview: value }), preview);
+    await setReadFault(readFault);
     await page.goto(previewUrl);
     return page;
   }
@@ -57,19 +74,46 @@ export function createPreviewDriver({ browser, previewUrl, backend, outputDirect
     return page.getByRole(role, { name, exact: true }).last().click();
   }
 
+  async function pressButtons(names) {
+    for (const name of names) await pressButton(name);
+  }
+
+  function findText(text) {
+    return page.getByText(text).filter({ visible: true }).last();
+  }
+
   return {
     actions: backend.actions,
     launchApp,
     closeApp,
     pressButton,
+    pressButtons,
+    setReadFault,
+    suspendRequests: (urlPattern) => suspendRequests(page, urlPattern),
+    deleteCollection: (name) => db.recursiveDelete(db.collection(name)),
     openTab: (name) => pressButton(name, 'tab'),
     typeText: (label, text) =>
       page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
-    waitForText: (text) => page.getByText(text).filter({ visible: true }).last().waitFor(),
+    waitForText: (text) => findText(text).waitFor(),
+    waitUntilLoaded: () =>
+      page.getByRole('progressbar', { name: 'Chargement' }).first().waitFor({ state: 'hidden' }),
+    scrollToText: (text) => findText(text).evaluate((node) => node.scrollIntoView()),
     setConnected: (isConnected) =>
       page.evaluate((value) => window.tamaPhone.setConnected(value), isConnected),
     setPhoneState: (state) =>
       page.evaluate((value) => void Object.assign(window.tamaPhone, value), state),
+
+    /** Opens each screen of `{ tab: { name: buttons } }` in turn, and awaits `onOpen(name)` on it. */
+    async visitScreens(screensByTab, onOpen) {
+      for (const [tab, screens] of Object.entries(screensByTab)) {
+        await pressButton(tab, 'tab');
+        for (const [name, buttons] of Object.entries(screens)) {
+          await pressButtons(buttons);
+          await onOpen(name);
+          await pressButtons(buttons.map(() => 'Retour'));
+        }
+      }
+    },
 
     async enterPin(pin) {
       for (const digit of pin) await pressButton(digit);

@@ -1,3 +1,5 @@
+import { SMALL_PHONE } from '../variants.mjs';
+
 async function openFinancialServices({ launchApp, openTab, pressButton, waitForText }, options) {
   const page = await launchApp(options);
   await openTab('Portefeuille');
@@ -70,27 +72,6 @@ export async function captureInterruptions(driver) {
   await saveScreenshot('cancelled');
 }
 
-export async function captureLoadingAndError(driver) {
-  const { actions, launchApp, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
-  const page = await launchApp({ user: users.awa });
-  // A route that is never continued keeps its request pending.
-  await page.route(/Firestore/, () => {});
-  await openTab('Portefeuille');
-  await pressButton('Banque');
-  await saveScreenshot('services-loading');
-
-  await actions.setReadsDenied({ isDenied: true });
-  try {
-    await launchApp({ user: users.awa });
-    await openTab('Portefeuille');
-    await pressButton('Banque');
-    await waitForText('Chargement impossible');
-    await saveScreenshot('services-error');
-  } finally {
-    await actions.setReadsDenied({ isDenied: false });
-  }
-}
-
 export async function captureResumedPayment(driver) {
   const { actions, launchApp, openTab, pressButton, saveScreenshot, waitForText } = driver;
   const page = await launchApp({ user: await actions.createUser({ walletXof: 3000 }) });
@@ -111,7 +92,7 @@ export async function captureResumedPayment(driver) {
 
 export async function captureSmallDarkScreen(driver) {
   const { pressButton, saveScreenshot, users } = driver;
-  const options = { user: users.awa, isDark: true, width: 320, height: 640 };
+  const options = { user: users.awa, isDark: true, ...SMALL_PHONE };
   await openFinancialServices(driver, options);
   await saveScreenshot('small-services');
   await pressButton(/^Déposer des espèces/);

@@ -1,4 +1,4 @@
-const NARROW_PHONE = { width: 320, height: 640 };
+import { SMALL_DARK_ENGLISH, SMALL_PHONE } from '../variants.mjs';
 
 /** Starts the app with `options`, as Awa by default, and opens the Marketplace area `name`. */
 async function openArea({ launchApp, openTab, pressButton, users }, name, options = {}) {
@@ -6,11 +6,6 @@ async function openArea({ launchApp, openTab, pressButton, users }, name, option
   await openTab(options.language === 'en' ? 'Marketplace' : 'Marché');
   await pressButton(name);
   return page;
-}
-
-function scrollTo(page, text) {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  return element.evaluate((node) => node.scrollIntoView());
 }
 
 export async function captureEcards(driver) {
@@ -34,7 +29,7 @@ export async function captureEcards(driver) {
 
 export async function captureEcardsNarrow(driver) {
   const { pressButton, saveScreenshot, waitForText } = driver;
-  await openArea(driver, 'Games & e-cards', { ...NARROW_PHONE, language: 'en', isDark: true });
+  await openArea(driver, 'Games & e-cards', SMALL_DARK_ENGLISH);
   await waitForText('Savane Legends');
   await saveScreenshot('ecards-320-dark-en');
   await pressButton(/^Orbita Play/);
@@ -73,13 +68,13 @@ export async function captureLifestyle(driver) {
   await saveScreenshot('lifestyle-news');
   await pressButton('Retour');
   await pressButton('Samedi soir au maquis');
-  await scrollTo(page, 'Yann Gnahoré');
+  await driver.scrollToText('Yann Gnahoré');
   await saveScreenshot('lifestyle-playlist');
   await pressButton('Retour');
   await pressButton('Kédjénou de poulet');
   await saveScreenshot('lifestyle-recipe');
   await page.getByRole('checkbox').nth(3).click();
-  await scrollTo(page, 'Ingrédients pour');
+  await driver.scrollToText('Ingrédients pour');
   await saveScreenshot('lifestyle-recipe-steps');
   await pressButton('Retour');
   await pressButton('Déjà lus');
@@ -88,50 +83,11 @@ export async function captureLifestyle(driver) {
 
 export async function captureLifestyleNarrow(driver) {
   const { pressButton, saveScreenshot, waitForText } = driver;
-  await openArea(driver, 'Lifestyle', { ...NARROW_PHONE, language: 'en', isDark: true });
+  await openArea(driver, 'Lifestyle', SMALL_DARK_ENGLISH);
   await waitForText('Saturday night at the maquis');
   await saveScreenshot('lifestyle-320-dark-en');
   await pressButton('Saturday night at the maquis');
   await saveScreenshot('lifestyle-playlist-320-dark-en');
-}
-
-export async function captureLoadErrors(driver) {
-  const { actions, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
-  const areaNames = {
-    codes: 'Mes codes',
-    ecards: 'Jeux et e-cartes',
-    scores: 'Scores',
-    tv: 'TV et VOD',
-  };
-  await actions.setReadsDenied({ isDenied: true });
-  try {
-    await driver.launchApp({ user: users.koffi });
-    await openTab('Marché');
-    await waitForText('Actualisation impossible');
-    await saveScreenshot('state-error-tab');
-    for (const [fileName, areaName] of Object.entries(areaNames)) {
-      await pressButton(areaName);
-      await waitForText('Chargement impossible');
-      await saveScreenshot(`state-error-${fileName}`);
-      await pressButton('Retour');
-    }
-  } finally {
-    await actions.setReadsDenied({ isDenied: false });
-  }
-}
-
-export async function captureLoadingAndOffline(driver) {
-  const { launchApp, openTab, pressButton, saveScreenshot, setConnected, users } = driver;
-  const page = await launchApp({ user: users.awa });
-  await openTab('Marché');
-  await page.route('**/google.firestore.v1.Firestore/**', () => {});
-  await pressButton('Jeux et e-cartes');
-  await saveScreenshot('state-loading-ecards');
-  await pressButton('Retour');
-  await pressButton('TV et VOD');
-  await saveScreenshot('state-loading-tv');
-  await setConnected(false);
-  await saveScreenshot('state-offline-tv');
 }
 
 export async function captureScores(driver) {
@@ -146,7 +102,7 @@ export async function captureScores(driver) {
   await waitForText('Terminé');
   await saveScreenshot('scores-results');
   await pressButton('Retour');
-  await scrollTo(page, 'Lifestyle');
+  await driver.scrollToText('Lifestyle');
   await saveScreenshot('scores-section');
 }
 
@@ -154,7 +110,7 @@ export async function captureScoresNarrow(driver) {
   const { actions, saveScreenshot, setConnected, waitForText } = driver;
   const home = 'Association Sportive des Enseignants';
   await actions.publishMatch({ home, scoreHome: 10, minute: 45, isHalfTime: true });
-  await openArea(driver, 'Scores', { ...NARROW_PHONE, language: 'en', isDark: true });
+  await openArea(driver, 'Scores', SMALL_DARK_ENGLISH);
   await waitForText(home);
   await setConnected(false);
   await saveScreenshot('scores-offline-320-dark-en');
@@ -170,11 +126,11 @@ export async function captureScoresWithoutLiveMatch(driver) {
 
 export async function captureTv(driver) {
   const { enterPin, pressButton, saveScreenshot, users, waitForText } = driver;
-  const page = await openArea(driver, 'TV et VOD');
+  await openArea(driver, 'TV et VOD');
   await waitForText('Renouveler');
   await saveScreenshot('tv');
   await pressButton('Restaurer mes abonnements');
-  await scrollTo(page, 'actif restauré');
+  await driver.scrollToText('actif restauré');
   await saveScreenshot('tv-restored');
   await pressButton('Renouveler Tama TV Essentiel');
   await saveScreenshot('tv-plan-renewal');
@@ -187,7 +143,7 @@ export async function captureTv(driver) {
 export async function captureTvNarrow(driver) {
   const { pressButton, saveScreenshot, setConnected, users, waitForText } = driver;
   await openArea(driver, 'TV & VOD', {
-    ...NARROW_PHONE,
+    ...SMALL_PHONE,
     user: users.koffi,
     language: 'en',
     isDark: true,

@@ -1,3 +1,5 @@
+import { LONG_NAME, SMALL_DARK_ENGLISH } from '../variants.mjs';
+
 async function openHistory({ launchApp, openTab, pressButton }, options) {
   const isEnglish = options.language === 'en';
   const page = await launchApp(options);
@@ -45,33 +47,13 @@ export async function captureHistory(driver) {
   await saveScreenshot('statement-offline');
 }
 
-export async function captureLoadingAndError(driver) {
-  const { actions, launchApp, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
-  const page = await launchApp({ user: users.awa });
-  // A route that is never continued keeps its request pending.
-  await page.route(/Firestore/, () => {});
-  await openTab('Portefeuille');
-  await pressButton('Tout voir');
-  await pressButton('Factures');
-  await saveScreenshot('loading');
-
-  await actions.setReadsDenied({ isDenied: true });
-  try {
-    await openHistory(driver, { user: users.awa });
-    await waitForText('Chargement impossible');
-    await saveScreenshot('error');
-  } finally {
-    await actions.setReadsDenied({ isDenied: false });
-  }
-}
-
 export async function captureSmallScreen(driver) {
   const { actions, pressButton, saveScreenshot, waitForText } = driver;
   const user = await actions.createUser({ ageDays: 60, walletXof: 12_500_000 });
-  const recipient = await actions.createUser({ name: 'Marie-Dominique Kouadio N’Guessan Affoué' });
+  const recipient = await actions.createUser({ name: LONG_NAME });
   await actions.sendMoney({ sender: user, recipient, amountXof: 1_250_000 });
   await actions.payMerchant({ userId: user.id, amountXof: 7500, shortCode: '100204' });
-  await openHistory(driver, { user, language: 'en', isDark: true, width: 320, height: 640 });
+  await openHistory(driver, { user, ...SMALL_DARK_ENGLISH });
   await waitForText('See the summary');
   await saveScreenshot('small-list');
   await pressButton(/^Monthly summary/);

@@ -1,3 +1,5 @@
+import { LONG_NAME, SMALL_DARK_ENGLISH, SMALL_PHONE } from '../variants.mjs';
+
 async function createLineUser({ actions }, { walletXof = 0, name, ...balances }) {
   const user = await actions.createUser({ walletXof, name });
   await actions.setLineBalances({ msisdn: user.msisdn, ...balances });
@@ -11,7 +13,7 @@ export async function captureConsumption(driver) {
   await waitForText('Économisez');
   await saveScreenshot('consumption');
 
-  await launchApp({ user: users.awa, isDark: true, language: 'en', width: 320, height: 640 });
+  await launchApp({ user: users.awa, ...SMALL_DARK_ENGLISH });
   await pressButton('My usage');
   await pressButton('30 days');
   await waitForText('would have cost');
@@ -57,9 +59,8 @@ export async function captureLineTab(driver) {
 
 export async function captureLineTabAt320(driver) {
   const { actions, launchApp, pressButton, saveScreenshot, waitForText } = driver;
-  const name = 'Marie-Bénédicte Kouadio N’Guessan-Ouattara';
   const balances = { airtimeXof: 1_250_000, dataMb: 136_500, minutes: 1400 };
-  const user = await createLineUser(driver, { name, ...balances });
+  const user = await createLineUser(driver, { name: LONG_NAME, ...balances });
   await actions.activatePass({ user, passId: 'roaming-west-africa' });
   await launchApp({ user, width: 320 });
   await waitForText('Racheter');
@@ -68,30 +69,6 @@ export async function captureLineTabAt320(driver) {
   await pressButton('Roaming');
   await waitForText('Voyage Monde');
   await saveScreenshot('passes-320');
-}
-
-export async function captureLoadingAndErrors(driver) {
-  const { actions, launchApp, pressButton, saveScreenshot, waitForText } = driver;
-  const user = await actions.createUser({});
-  await actions.setGatewayMode({ gateway: 'operator', mode: 'error' });
-  const page = await launchApp({ user });
-  await waitForText('Actualisation impossible');
-  await saveScreenshot('tab-never-read');
-  await pressButton('Ma conso');
-  await waitForText('Chargement impossible');
-  await saveScreenshot('consumption-error');
-
-  // A route that is never continued keeps its request pending.
-  await page.route(/refreshLine|getConsumption|Firestore/, () => {});
-  await page.addInitScript(() => window.sessionStorage.clear());
-  await page.reload();
-  await waitForText('Mes pass actifs');
-  await saveScreenshot('tab-loading');
-  await pressButton('Ma conso');
-  await saveScreenshot('consumption-loading');
-  await pressButton('Retour');
-  await pressButton('Pass');
-  await saveScreenshot('passes-loading');
 }
 
 export async function capturePasses(driver) {
@@ -149,7 +126,7 @@ export async function captureTopUp(driver) {
 
 export async function captureTransfer(driver) {
   const { launchApp, pressButton, saveScreenshot, typeText, users, waitForText } = driver;
-  await launchApp({ user: users.awa, width: 320, height: 640 });
+  await launchApp({ user: users.awa, ...SMALL_PHONE });
   await pressButton('Transférer');
   await pressButton('Koffi');
   await typeText('Montant en francs', '5000');

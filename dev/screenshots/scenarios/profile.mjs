@@ -1,3 +1,5 @@
+import { LONG_NAME, SMALL_PHONE } from '../variants.mjs';
+
 async function openProfile(driver, options) {
   const page = await driver.launchApp(options);
   await driver.pressButton(options.language === 'en' ? 'Profile' : 'Profil');
@@ -110,7 +112,7 @@ export async function capturePinReset(driver) {
   await waitForText('Demande enregistrée');
   await saveScreenshot('reset-requested');
 
-  await openSignInPin(driver, user, { isDark: true, width: 320, height: 640 });
+  await openSignInPin(driver, user, { isDark: true, ...SMALL_PHONE });
   await waitForText('Nouveau code secret actif');
   await saveScreenshot('sign-in-reset-dark-320');
   await enterPin('000000000000');
@@ -135,14 +137,14 @@ export async function capturePinResetRefusal(driver) {
 
 export async function captureProfileVariants(driver) {
   const { actions, pressButton, saveScreenshot, setConnected } = driver;
-  const user = await actions.createUser({ name: 'Marie-Christelle Kouassi N’Guessan Adjoua' });
+  const user = await actions.createUser({ name: LONG_NAME });
   const phoneState = { hasBiometrics: true };
   await openProfile(driver, { user, isDark: true, language: 'en', phoneState });
   await saveScreenshot('profile-dark-en');
   await pressButton('Help and support');
   await saveScreenshot('help-dark-en');
 
-  await openProfile(driver, { user, language: 'fr', width: 320, height: 640 });
+  await openProfile(driver, { user, language: 'fr', ...SMALL_PHONE });
   await setConnected(false);
   await saveScreenshot('profile-offline-320');
   await pressButton('Informations personnelles');

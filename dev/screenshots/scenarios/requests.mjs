@@ -1,6 +1,6 @@
+import { LONG_NAME, SMALL_DARK_ENGLISH, SMALL_PHONE } from '../variants.mjs';
+
 const HOUR_MS = 3_600_000;
-const LONG_NAME = 'Marie-Bénédicte Kouadio N’Guessan-Ouattara';
-const SMALL_PHONE = { width: 320, height: 640 };
 
 async function openReceive({ openTab, pressButton }) {
   await openTab('Portefeuille');
@@ -88,7 +88,7 @@ export async function capturePayer(driver) {
   await pressButton(/^Payer 3/);
   await saveScreenshot('review-first-time');
 
-  await launchApp({ user: payer, isDark: true, language: 'en', ...SMALL_PHONE });
+  await launchApp({ user: payer, ...SMALL_DARK_ENGLISH });
   await pressButton(/^Notifications/);
   await pressButton(/Marie-Bénédicte/);
   await waitForText('Expires on');
@@ -157,7 +157,7 @@ export async function captureInbox(driver) {
   await driver.setConnected(false);
   await saveScreenshot('inbox-offline');
 
-  await launchApp({ user: users.aya, isDark: true, language: 'en', ...SMALL_PHONE });
+  await launchApp({ user: users.aya, ...SMALL_DARK_ENGLISH });
   await pressButton(/^Notifications/);
   await waitForText('Your loan is overdue');
   await saveScreenshot('inbox-dark-english-320');
@@ -182,7 +182,7 @@ export async function captureSearch(driver) {
   await typeText('Service, facture, pass ou nom', 'attiéké');
   await saveScreenshot('search-empty');
 
-  await launchApp({ user: users.awa, isDark: true, language: 'en', ...SMALL_PHONE });
+  await launchApp({ user: users.awa, ...SMALL_DARK_ENGLISH });
   await pressButton('Search');
   await typeText('Service, bill, pass or name', 'month');
   await waitForText('Monthly Mix');

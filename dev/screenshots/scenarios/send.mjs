@@ -1,3 +1,5 @@
+import { LONG_NAME, SMALL_PHONE } from '../variants.mjs';
+
 async function openReview({ pressButton, typeText }, recipient, amountText = '2000') {
   await pressButton('Envoyer');
   await typeText('Nom ou numéro', recipient.msisdn);
@@ -120,12 +122,11 @@ export async function captureLostRequest(driver) {
 export async function captureLock(driver) {
   const { actions, enterPin, launchApp, saveScreenshot, waitForText } = driver;
   const recipient = await actions.createUser({
-    name: 'Marie-Bénédicte Kouadio N’Guessan-Ouattara',
+    name: LONG_NAME,
   });
   await launchApp({
     user: await actions.createUser({ walletXof: 1_500_000 }),
-    width: 320,
-    height: 640,
+    ...SMALL_PHONE,
   });
   await openReview(driver, recipient, '1485149');
   await enterPin('0000');

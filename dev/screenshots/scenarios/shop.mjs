@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../../functions/src/domain/time.js';
+import { SMALL_PHONE } from '../variants.mjs';
 
 const LONG_TITLE = 'Grand Festival International des Musiques Urbaines d’Abidjan';
 
@@ -6,11 +7,6 @@ async function openMarketplace({ launchApp, openTab }, options) {
   const page = await launchApp(options);
   await openTab(options.language === 'en' ? 'Marketplace' : 'Marché');
   return page;
-}
-
-function scrollToText(page, text) {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  return element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
 }
 
 async function addToCart({ pressButton }, productName) {
@@ -28,10 +24,10 @@ async function enterAddress({ pressButton, typeText }) {
 
 export async function captureBrowsing(driver) {
   const { pressButton, saveScreenshot, users, waitForText } = driver;
-  const page = await openMarketplace(driver, { user: users.awa });
+  await openMarketplace(driver, { user: users.awa });
   await waitForText('Mes billets · 2');
   await saveScreenshot('tab');
-  await scrollToText(page, 'Offres du moment');
+  await driver.scrollToText('Offres du moment');
   await saveScreenshot('tab-offers');
   await pressButton('Événements');
   await waitForText('Espace Wôyô');
@@ -91,30 +87,10 @@ export async function captureEmptyStates(driver) {
   await saveScreenshot('store-offline');
 }
 
-export async function captureLoadingAndErrors(driver) {
-  const { actions, launchApp, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
-  const page = await launchApp({ user: users.koffi });
-  await page.route('**/google.firestore.v1.Firestore/**', () => {});
-  await openTab('Marché');
-  await saveScreenshot('tab-loading');
-  await pressButton('Boutique');
-  await saveScreenshot('store-loading');
-
-  await actions.setReadsDenied({ isDenied: true });
-  try {
-    await openMarketplace(driver, { user: users.koffi });
-    await pressButton('Événements');
-    await waitForText('Chargement impossible');
-    await saveScreenshot('events-error');
-  } finally {
-    await actions.setReadsDenied({ isDenied: false });
-  }
-}
-
 export async function captureOrder(driver) {
   const { actions, enterPin, pressButton, saveScreenshot, waitForText } = driver;
   const user = await actions.createUser({ walletXof: 90_000 });
-  const page = await openMarketplace(driver, { user });
+  await openMarketplace(driver, { user });
   await pressButton('Boutique');
   await addToCart(driver, 'Écouteurs Balafon');
   await addToCart(driver, 'Box Fibre Wi-Fi 6');
@@ -150,13 +126,13 @@ export async function captureOrder(driver) {
   await pressButton(/^Suivre ma commande/);
   await waitForText('En préparation');
   await saveScreenshot('order');
-  await scrollToText(page, 'Sous-total');
+  await driver.scrollToText('Sous-total');
   await saveScreenshot('order-actions');
   await pressButton('Annuler la commande');
   await saveScreenshot('order-cancel');
   await pressButton('Oui, annuler la commande');
   await waitForText('Commande annulée');
-  await scrollToText(page, /^Annulée$/);
+  await driver.scrollToText(/^Annulée$/);
   await saveScreenshot('order-cancelled');
 }
 
@@ -217,7 +193,7 @@ export async function captureWidth320(driver) {
   const { actions, pressButton, saveScreenshot, users, waitForText } = driver;
   const title = { fr: LONG_TITLE, en: LONG_TITLE };
   await actions.setDocument({ path: 'events/festival-des-lagunes', data: { title } });
-  await openMarketplace(driver, { user: users.awa, width: 320, height: 640 });
+  await openMarketplace(driver, { user: users.awa, ...SMALL_PHONE });
   await waitForText(LONG_TITLE);
   await saveScreenshot('narrow-tab');
   await pressButton(/^Grand Festival/);

@@ -1,3 +1,5 @@
+import { SMALL_PHONE } from '../variants.mjs';
+
 async function requestCode(driver, msisdn) {
   await driver.typeText('Votre numéro de mobile', msisdn);
   await driver.pressButton('Recevoir le code');
@@ -35,7 +37,7 @@ export async function captureNewUser(driver) {
 export async function captureReturningUser(driver) {
   const { actions, enterPin, launchApp, saveScreenshot, typeText, waitForText } = driver;
   const { msisdn } = await actions.createUser();
-  await launchApp({ isDark: true, width: 320, height: 640 });
+  await launchApp({ isDark: true, ...SMALL_PHONE });
   await typeText('Code SMS', await requestCode(driver, msisdn));
   await enterPin('0000');
   await waitForText('2 essais');

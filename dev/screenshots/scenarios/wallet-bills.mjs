@@ -1,3 +1,5 @@
+import { SMALL_PHONE } from '../variants.mjs';
+
 async function openBills({ launchApp, openTab, pressButton }, options) {
   const isEnglish = (options.language ?? options.user.language) === 'en';
   const page = await launchApp(options);
@@ -47,6 +49,11 @@ export async function captureElectricity(driver) {
   await enterPin(users.awa.pin);
   await waitForText('Électricité rechargée');
   await saveScreenshot('biller-token');
+  await pressButton('Terminé');
+  await saveScreenshot('wallet-tab-meter-tokens');
+  await driver.setConnected(false);
+  await pressButton(/^Mes codes/);
+  await saveScreenshot('meter-tokens-offline');
 }
 
 export async function captureInvoices(driver) {
@@ -74,7 +81,7 @@ export async function captureInvoices(driver) {
 
   await actions.setGatewayMode({ gateway: 'money', mode: 'defer' });
   await actions.payInvoice({ userId: users.awa.id, invoiceId: 'FX10937264', amountXof: 4500 });
-  await openBills(driver, { user: users.awa, isDark: true, width: 320, height: 640 });
+  await openBills(driver, { user: users.awa, isDark: true, ...SMALL_PHONE });
   await pressButton('Fixe et fibre');
   await lookUpInvoice(driver, 'FX10937264');
   await waitForText('en cours de paiement');
@@ -95,7 +102,7 @@ export async function captureSmallPhoneInEnglish(driver) {
   const { actions, enterPin, pressButton, saveScreenshot, typeText, waitForText } = driver;
   const user = await actions.createUser({ walletXof: 1_500_000, language: 'en' });
   const phoneState = { acceptsLocationPrompt: false };
-  await openBills(driver, { user, phoneState, isDark: true, width: 320, height: 640 });
+  await openBills(driver, { user, phoneState, isDark: true, ...SMALL_PHONE });
   await pressButton('Sort by distance');
   await saveScreenshot('billers-location-denied-dark-320');
   await pressButton('Electricity');

@@ -1,3 +1,5 @@
+import { SMALL_PHONE } from '../variants.mjs';
+
 async function openLoan({ launchApp, openTab, pressButton }, options) {
   const page = await launchApp(options);
   await openTab('Portefeuille');
@@ -48,7 +50,7 @@ export async function captureBlockedStates(driver) {
   await openLoan(driver, { user: users.koffi });
   await waitForText('Pas encore éligible');
   await saveScreenshot('wallet-too-recent');
-  await openLoan(driver, { user: users.aya, isDark: true, width: 320, height: 640 });
+  await openLoan(driver, { user: users.aya, isDark: true, ...SMALL_PHONE });
   await waitForText('Montant emprunté');
   await saveScreenshot('overdue-dark-320');
 
@@ -60,23 +62,10 @@ export async function captureBlockedStates(driver) {
   await saveScreenshot('application-pending');
 }
 
-export async function captureLoadingAndError(driver) {
-  const { launchApp, openTab, pressButton, saveScreenshot, users, waitForText } = driver;
-  const page = await launchApp({ user: users.mariam });
-  const request = new Promise((resolve) => page.route('**/getLoanEligibility', resolve));
-  await openTab('Portefeuille');
-  await pressButton('Prêt');
-  await saveScreenshot('loading');
-  const error = { status: 'UNAVAILABLE', details: { reason: 'BUSY' } };
-  await (await request).fulfill({ status: 503, json: { error } });
-  await waitForText('Chargement impossible');
-  await saveScreenshot('error');
-}
-
 export async function captureSmallPhoneInEnglish(driver) {
   const { actions, launchApp, openTab, pressButton, saveScreenshot, waitForText } = driver;
   const user = await actions.createBorrower({ repaidLoanCount: 4, language: 'en' });
-  await launchApp({ user, isDark: true, width: 320, height: 640 });
+  await launchApp({ user, isDark: true, ...SMALL_PHONE });
   await openTab('Wallet');
   await pressButton('Loan');
   await waitForText('Eligible');

@@ -1,4 +1,5 @@
 import { MERCHANTS } from '../../backend/features/wallet/merchants.mjs';
+import { SMALL_PHONE } from '../variants.mjs';
 
 async function scanCode(page, payload) {
   await page.waitForFunction(() => window.tamaPhone.scanner);
@@ -45,8 +46,7 @@ export async function captureSmallPhoneInEnglish(driver) {
   const page = await launchApp({
     user: await actions.createUser({ walletXof: 1_000_000, language: 'en' }),
     isDark: true,
-    width: 320,
-    height: 640,
+    ...SMALL_PHONE,
   });
   await pressButton('Scan');
   await scanCode(page, unknownMerchant);
@@ -63,7 +63,7 @@ export async function captureSmallPhoneInEnglish(driver) {
 
   const offlinePage = await launchApp({ user: users.awa });
   await pressButton('Scanner');
-  await offlinePage.route('**/lookUpMerchant', () => {});
+  await driver.suspendRequests('**/lookUpMerchant');
   await scanCode(offlinePage, unknownMerchant);
   await saveScreenshot('checking');
   await setConnected(false);
