@@ -84,6 +84,21 @@ test('a pass bought with airtime says so on its row', async () => {
   expect(await screen.findByLabelText(/^Daily Internet, With airtime · /)).toBeOnTheScreen();
 });
 
+test('purchases made in French are named in the current language', async () => {
+  const user = await createUser({ language: 'fr', walletXof: 20_000 });
+  const items = [{ productId: 'balafon-air', qty: 1 }];
+  await runAction('activatePass', { user, passId: 'internet-day' });
+  await runAction('buyTickets', { userId: user.id, eventId: 'nuit-du-zouglou' });
+  await runAction('buyProducts', { userId: user.id, items });
+  await runAction('setDocument', { path: `users/${user.id}`, data: { language: 'en' } });
+
+  await openHistory({ ...user, language: 'en' });
+
+  expect(await screen.findByText('Daily Internet')).toBeOnTheScreen();
+  expect(screen.getByText('Zouglou Night')).toBeOnTheScreen();
+  expect(screen.getByText('Tama Store')).toBeOnTheScreen();
+});
+
 test('a filter lists only its kinds', async () => {
   await openHistory(await createUserWithPaymentAndDeposit());
 
