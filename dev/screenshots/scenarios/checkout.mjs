@@ -72,6 +72,18 @@ export async function captureInterruptions(driver) {
   await saveScreenshot('cancelled');
 }
 
+export async function capturePendingDeposit(driver) {
+  const { actions, saveScreenshot, waitForText } = driver;
+  const page = await openHostedPage(driver, { user: await actions.createUser({}) });
+  await driver.suspendRequests(/Firestore|getPaymentStatus/);
+  await page.evaluate(() => {
+    const { shouldLoadUrl, url } = window.tamaPhone.webView;
+    shouldLoadUrl(`${url}/return`);
+  });
+  await waitForText('Traitement en cours');
+  await saveScreenshot('pending');
+}
+
 export async function captureResumedPayment(driver) {
   const { actions, launchApp, openTab, pressButton, saveScreenshot, waitForText } = driver;
   const page = await launchApp({ user: await actions.createUser({ walletXof: 3000 }) });

@@ -44,6 +44,9 @@ export async function captureRequester(driver) {
   await pressButton('Mes demandes');
   await waitForText('Aucune demande reçue');
   await saveScreenshot('list-empty');
+  await pressButton('Envoyées');
+  await waitForText('Aucune demande envoyée');
+  await saveScreenshot('list-sent-empty');
   await pressButton('Demander de l’argent');
   await typeText('Nom ou numéro', users.mariam.msisdn);
   await pressButton(/^05 00/);
@@ -166,6 +169,9 @@ export async function captureInbox(driver) {
   await pressButton(/^Notifications/);
   await waitForText('Aucune notification');
   await saveScreenshot('inbox-empty');
+  await pressButton('Non lues');
+  await driver.waitUntilLoaded();
+  await saveScreenshot('inbox-unread-empty');
 }
 
 export async function captureSearch(driver) {

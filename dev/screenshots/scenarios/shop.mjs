@@ -136,6 +136,22 @@ export async function captureOrder(driver) {
   await saveScreenshot('order-cancelled');
 }
 
+export async function captureOrderOutOfStock(driver) {
+  const { actions, pressButton, pressButtons, saveScreenshot, waitForText } = driver;
+  await openMarketplace(driver, { user: await actions.createUser({}) });
+  await pressButton('Boutique');
+  await addToCart(driver, 'Écouteurs Balafon');
+  await pressButtons([/^Panier/, 'Commander']);
+  await enterAddress(driver);
+  const path = 'products/balafon-air';
+  const { stock } = await actions.getDocument({ path });
+  await actions.setDocument({ path, data: { stock: 0 } });
+  await pressButton('Livrer à cette adresse');
+  await waitForText('Rupture de stock');
+  await saveScreenshot('order-review-out-of-stock');
+  await actions.setDocument({ path, data: { stock } });
+}
+
 export async function captureOrders(driver) {
   await openMarketplace(driver, { user: driver.users.awa });
   await driver.pressButton('Mes commandes');

@@ -60,6 +60,17 @@ export async function captureBlockedStates(driver) {
   await openLoan(driver, { user });
   await waitForText('Demande en cours');
   await saveScreenshot('application-pending');
+  await driver.pressButton('Suivre la demande');
+  await waitForText('Inutile de recommencer');
+  await saveScreenshot('receipt-pending');
+  const transactions = await actions.listUserDocuments({
+    collection: 'transactions',
+    userId: user.id,
+  });
+  const { id } = transactions.find(({ state }) => state === 'pending');
+  await actions.resolvePayment({ correlationId: id, isApproved: false });
+  await waitForText('Échoué');
+  await saveScreenshot('receipt-failed');
 }
 
 export async function captureSmallPhoneInEnglish(driver) {

@@ -57,7 +57,7 @@ export default function StateMessage({
 }
 
 const styles = StyleSheet.create({
-  full: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: 64 },
+  full: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xxl },
   compact: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
   action: { alignSelf: 'stretch', marginTop: SPACE.sm },
 });
