@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RuntimeContext } from './hooks/use-runtime';
+import { ThemeContext, useSystemTheme } from './hooks/use-theme-tokens';
 import { followLanguage } from './locales';
 import RootNavigator from './navigation/root-navigator';
 import RenderErrorBoundary from './screens/recovery/render-error-boundary';
@@ -21,6 +22,7 @@ function createLocalizedRuntime(services) {
 /** The whole app. The entry supplies `services`; see createRuntime. */
 export default function App({ services }) {
   const [runtime] = useState(() => createLocalizedRuntime(services));
+  const theme = useSystemTheme();
   const [areFontsLoaded, fontError] = useFonts({
     Figtree_500Medium,
     Figtree_700Bold,
@@ -33,9 +35,11 @@ export default function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeContext value={runtime}>
-          <RenderErrorBoundary onError={services.crashReporter.reportError}>
-            <RootNavigator />
-          </RenderErrorBoundary>
+          <ThemeContext value={theme}>
+            <RenderErrorBoundary onError={services.crashReporter.reportError}>
+              <RootNavigator />
+            </RenderErrorBoundary>
+          </ThemeContext>
         </RuntimeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
