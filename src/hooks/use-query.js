@@ -1,18 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsOnline, useRuntime, useStatus } from './use-runtime';
+import { useActiveEffect } from './use-active-effect';
+import { useIsOnline, useRuntime } from './use-runtime';
 
 /** Returns the cache entry of `descriptor`, `{ data, fetchedAt }`, without reading the server. */
 export function useCacheEntry(descriptor) {
   return useStore(useRuntime().cache, ({ entries }) => entries[descriptor?.key]) ?? {};
-}
-
-/** Reports whether the calling screen is focused and the app is in the foreground. */
-export function useIsScreenActive() {
-  const isFocused = useIsFocused();
-  return useStatus((status) => status.isForeground) && isFocused;
 }
 
 /**
@@ -24,7 +18,6 @@ export function useQuery(descriptor, { isLive = false } = {}) {
   const { api, cache, clock } = useRuntime();
   const key = descriptor?.key;
   const { data, fetchedAt } = useCacheEntry(descriptor);
-  const isActive = useIsScreenActive() && Boolean(key);
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState(null);
   const error = failure?.key === key ? failure?.error : undefined;
@@ -43,16 +36,13 @@ export function useQuery(descriptor, { isLive = false } = {}) {
     await api.fetchQuery(descriptor).then((nextData) => storeData(nextData, sequence), storeError);
   }
 
-  const startListening = useEffectEvent(() => api.watchQuery(descriptor, storeData, storeError));
-  useEffect(() => (isLive && isActive ? startListening() : undefined), [isLive, isActive, key]);
-
-  const refreshIfStale = useEffectEvent(() => {
+  function refreshIfStale() {
     const isFresh = clock.now() - fetchedAt < descriptor.maxAgeMs;
     if (!isFresh || error) refreshQuery();
-  });
-  useEffect(() => {
-    if (!isLive && isActive && isOnline) refreshIfStale();
-  }, [isLive, isActive, isOnline, key]);
+  }
+
+  useActiveEffect(() => api.watchQuery(descriptor, storeData, storeError), isLive && key);
+  useActiveEffect(refreshIfStale, !isLive && isOnline && key);
 
   return { data, fetchedAt, error, refresh: refreshQuery };
 }

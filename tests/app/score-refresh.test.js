@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
 
@@ -20,9 +22,15 @@ function renderMatches() {
   const statusStore = createStatusStore();
   const runtime = { api, cache, clock, durations: DURATIONS, statusStore };
 
-  let isFocused = true;
-  const navigation = { isFocused: () => isFocused, addListener: () => () => {} };
-  const { rerender } = renderHook(() => useMatches(getMatchesQuery('live')), {
+  const events = new EventEmitter();
+  const navigation = {
+    isFocused: () => true,
+    addListener(type, listener) {
+      events.on(type, listener);
+      return () => events.off(type, listener);
+    },
+  };
+  renderHook(() => useMatches(getMatchesQuery('live')), {
     wrapper: ({ children }) => (
       <RuntimeContext value={runtime}>
         <NavigationContext value={navigation}>{children}</NavigationContext>
@@ -30,10 +38,7 @@ function renderMatches() {
     ),
   });
 
-  function leaveScreen() {
-    isFocused = false;
-    rerender();
-  }
+  const leaveScreen = () => events.emit('blur');
   return { api, leaveScreen, statusStore, stopListening };
 }
 

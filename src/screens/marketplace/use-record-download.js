@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
-import { useCacheEntry, useIsScreenActive } from '../../hooks/use-query';
+import { useActiveEffect } from '../../hooks/use-active-effect';
+import { useCacheEntry } from '../../hooks/use-query';
 import { useRuntime, useUserId } from '../../hooks/use-runtime';
 
 /**
@@ -11,7 +12,6 @@ import { useRuntime, useUserId } from '../../hooks/use-runtime';
 export function useRecordDownload(descriptor, saveRecords) {
   const { api, cache } = useRuntime();
   const userId = useUserId();
-  const isActive = useIsScreenActive();
   const [error, setError] = useState(null);
 
   const cursorEntry = { key: `${descriptor.key}:cursor`, isPinned: true };
@@ -26,8 +26,8 @@ export function useRecordDownload(descriptor, saveRecords) {
     setError(null);
   }
 
-  const startListening = useEffectEvent(() => api.watchQuery(nextPageQuery, savePage, setError));
-  useEffect(() => (isActive ? startListening() : undefined), [isActive, cursor?.id]);
+  const pageKey = `${descriptor.key}/${cursor?.id}`;
+  useActiveEffect(() => api.watchQuery(nextPageQuery, savePage, setError), pageKey);
 
   return { error, refresh: () => api.fetchQuery(nextPageQuery).then(savePage, setError) };
 }

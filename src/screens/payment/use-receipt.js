@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getTransactionQuery } from '../../api/queries/account';
 import { getTransactionRevision, selectLatestCopy } from '../../api/record-revisions';
-import { useIsScreenActive, useQuery } from '../../hooks/use-query';
+import { useActiveEffect } from '../../hooks/use-active-effect';
+import { useQuery } from '../../hooks/use-query';
 import { useIsOnline, useRuntime } from '../../hooks/use-runtime';
 
 /**
@@ -18,7 +19,6 @@ export function useReceipt({
   isAfterCheckout,
 }) {
   const { durations, payments } = useRuntime();
-  const isActive = useIsScreenActive();
   const isOnline = useIsOnline();
   const [polledTransaction, setPolledTransaction] = useState(undefined);
 
@@ -30,8 +30,7 @@ export function useReceipt({
   const hasFreshState = id && isNew && !isAfterCheckout;
   const firstPollDelayMs = hasFreshState ? durations.pollIntervalMs : 0;
 
-  useEffect(() => {
-    if (!isUnsettled || !isActive || !isOnline) return undefined;
+  function startPolling() {
     let isStopped = false;
     let timer = setTimeout(pollStatus, firstPollDelayMs);
 
@@ -46,7 +45,8 @@ export function useReceipt({
       isStopped = true;
       clearTimeout(timer);
     };
-  }, [isUnsettled, isActive, isOnline, id, requestId, firstPollDelayMs, durations, payments]);
+  }
+  useActiveEffect(startPolling, isUnsettled && isOnline && (id ?? requestId));
 
   useEffect(() => {
     if (requestId && id) payments.forgetIntent(requestId);

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS } from '../../constants/design-tokens';
-import { useIsScreenActive } from '../../hooks/use-query';
+import { useActiveEffect } from '../../hooks/use-active-effect';
 import { useRuntime, useSession } from '../../hooks/use-runtime';
 import { createThemedStyles } from '../../hooks/use-theme-tokens';
 import SettingRow from './setting-row';
@@ -13,11 +13,10 @@ import SettingRow from './setting-row';
 /** Reports whether a fingerprint or face is enrolled, which can change while the app is away. */
 function useIsEnrolled() {
   const { device } = useRuntime();
-  const isActive = useIsScreenActive();
   const [isEnrolled, setIsEnrolled] = useState(true);
-  useEffect(() => {
-    if (isActive) device.biometrics.isAvailable().then(setIsEnrolled);
-  }, [device, isActive]);
+  useActiveEffect(() => {
+    device.biometrics.isAvailable().then(setIsEnrolled);
+  }, true);
   return isEnrolled;
 }
 

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { applyTimeout } from '../../../api/errors';
-import { useIsScreenActive } from '../../../hooks/use-query';
+import { useActiveEffect } from '../../../hooks/use-active-effect';
 import { useRuntime } from '../../../hooks/use-runtime';
 
 /**
@@ -11,7 +11,6 @@ import { useRuntime } from '../../../hooks/use-runtime';
  */
 export function usePosition() {
   const { device, durations } = useRuntime();
-  const isActive = useIsScreenActive();
   const [status, setStatus] = useState('idle');
   const [position, setPosition] = useState(null);
 
@@ -30,12 +29,9 @@ export function usePosition() {
     else setStatus('denied');
   }
 
-  const readPositionIfAllowed = useEffectEvent(() => {
+  useActiveEffect(() => {
     device.location.hasPermission().then((hasPermission) => hasPermission && readPosition());
-  });
-  useEffect(() => {
-    if (isActive) readPositionIfAllowed();
-  }, [isActive]);
+  }, true);
 
   return { status, position, requestPosition };
 }

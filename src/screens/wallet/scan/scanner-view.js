@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -12,7 +12,6 @@ import IconButton from '../../../components/ui/icon-button';
 import ScreenHeader from '../../../components/ui/screen-header';
 import { SPACE } from '../../../constants/design-tokens';
 import { SCANNER_COLORS } from '../../../constants/scanner-colors';
-import { useIsScreenActive } from '../../../hooks/use-query';
 import { useRuntime, useStatus } from '../../../hooks/use-runtime';
 import ScanStatus from './scan-status';
 import { useQrPayment } from './use-qr-payment';
@@ -24,7 +23,8 @@ export default function ScannerView({ isAllowed, onCameraError }) {
   const { QrScanner } = useRuntime().device.camera;
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isActive = useIsScreenActive();
+  const isFocused = useIsFocused();
+  const isActive = useStatus((status) => status.isForeground) && isFocused;
   const isSheetOpen = useStatus((status) => status.paymentPrompt !== null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const scan = useQrPayment();
