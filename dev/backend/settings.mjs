@@ -7,13 +7,20 @@ export const API_KEY = 'dev-api-key';
 const PARTNER_NAMES = ['money', 'operator', 'checkout', 'ticketing', 'scores', 'fulfillment'];
 
 /** Returns server settings that point every gateway at the partner simulator. */
-export function createDevSettings({ partnerPort, smtpPort, functionsBaseUrl, gatewayTimeoutMs }) {
+export function createDevSettings({
+  partnerPort,
+  smtpPort,
+  functionsBaseUrl,
+  gatewayTimeoutMs,
+  pinHashCost,
+}) {
   const getGatewaySettings = (name) => ({
     baseUrl: `http://${LOOPBACK_HOST}:${partnerPort}/${name}`,
     apiKey: API_KEY,
   });
   return {
     hashSecret: 'dev-hash-secret',
+    pinHashCost,
     functionsBaseUrl,
     gatewayTimeoutMs,
     sms: {

@@ -9,6 +9,7 @@ import { deleteApp, getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { PIN_HASH_COST } from '../../functions/src/auth/pin-hash.js';
 import { createContext } from '../../functions/src/create-context.js';
 import { createFileClock, createMemoryClock } from './clocks.mjs';
 import { createConsoleApp } from './console/create-console-app.mjs';
@@ -37,6 +38,7 @@ function getEmulatorPort(variableName) {
 export async function startBackend({
   functionsEmulator,
   gatewayTimeoutMs = 5000,
+  pinHashCost = PIN_HASH_COST,
   consolePort = 0,
   publicAddress = { listenHost: LOOPBACK_HOST, host: LOOPBACK_HOST, port: 0 },
   logger = ERROR_ONLY_LOGGER,
@@ -69,6 +71,7 @@ export async function startBackend({
     smtpPort: await startListening(smsServer),
     functionsBaseUrl: `http://${LOOPBACK_HOST}:${functionsPort}/${projectId}/${REGION}`,
     gatewayTimeoutMs,
+    pinHashCost,
   });
   const { listenHost, host, port } = publicAddress;
   const publicOrigin = `http://${host}:${await startListening(servers.public, port, listenHost)}`;

@@ -1,5 +1,6 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 
+import { PIN_HASH_COST } from './auth/pin-hash.js';
 import { SECOND_MS } from './domain/time.js';
 
 const GATEWAY_TIMEOUT_MS = 15 * SECOND_MS;
@@ -66,6 +67,7 @@ export function createSettings(values) {
   assertValidValues(values);
   return {
     hashSecret: values.HASH_SECRET,
+    pinHashCost: PIN_HASH_COST,
     functionsBaseUrl: values.CALLBACK_BASE_URL,
     gatewayTimeoutMs: GATEWAY_TIMEOUT_MS,
     sms: { smtpUrl: values.SMS_SMTP_URL, from: values.SMS_FROM_ADDRESS, domain: values.SMS_DOMAIN },

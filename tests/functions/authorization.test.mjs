@@ -108,3 +108,10 @@ test('a locked wallet refuses the device credential', async () => {
 
   await assertRefused(callTransfer(sender, recipient, credentials), 'WALLET_LOCKED');
 });
+
+test('a PIN stays valid after a change of pinHashCost', async () => {
+  const user = await actions.createUser();
+  const settings = { ...context.settings, pinHashCost: 4096 };
+
+  await assert.doesNotReject(checkPin({ ...context, settings }, user.id, user.pin));
+});

@@ -22,10 +22,10 @@ export const changePin = {
   async handle(context, { userId, input: { oldPin, newPin } }) {
     let isRetry;
     let oldPinHash;
-    await checkPinAttempt(context, userId, async ({ salt, hash, previousPin }) => {
-      oldPinHash = { salt, hash };
+    await checkPinAttempt(context, userId, async ({ salt, cost, hash, previousPin }) => {
+      oldPinHash = { salt, cost, hash };
       isRetry = Boolean(previousPin) && (await matchesPinHash(context, oldPin, previousPin));
-      return matchesPinHash(context, isRetry ? newPin : oldPin, { salt, hash });
+      return matchesPinHash(context, isRetry ? newPin : oldPin, oldPinHash);
     });
     if (isRetry) return {};
 

@@ -9,7 +9,7 @@ export function assertNotSuspended(pinRecord) {
 }
 
 /**
- * Sets the user's reset to `{ salt, hash, effectiveAt, requestHash }` or null, through a Firestore
+ * Sets the user's reset to `{ salt, cost, hash, effectiveAt, requestHash }` or null, through a
  * transaction or batch. The user document mirrors the time, so that a signed-in phone can show it.
  */
 export function writePendingReset({ db }, writer, userId, pendingReset) {
@@ -41,8 +41,8 @@ export async function completeResetIfDue(context, userId, pinRecord) {
     const currentRecord = (await dbTransaction.get(reference)).data();
     if (!isResetDue(context, currentRecord)) return false;
     // lockedUntil is not written, so a reset never shortens a lockout.
-    const { salt, hash } = currentRecord.pendingReset;
-    dbTransaction.update(reference, { salt, hash, previousPin: null, failureCount: 0 });
+    const { salt, cost, hash } = currentRecord.pendingReset;
+    dbTransaction.update(reference, { salt, cost, hash, previousPin: null, failureCount: 0 });
     writePendingReset(context, dbTransaction, userId, null);
     writeDeviceCredentialHash(context, dbTransaction, userId, null);
     return true;
