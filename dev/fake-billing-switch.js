@@ -8,13 +8,15 @@ import { FAKE_BILLING_MODES } from './billing.fake';
 export default function FakeBillingSwitch({ fakeBilling }) {
   const { mode } = useStore(fakeBilling.modeStore);
   const nextIndex = (FAKE_BILLING_MODES.indexOf(mode) + 1) % FAKE_BILLING_MODES.length;
+  const label = `Billing: ${mode}`;
   return (
     <Pressable
       role="button"
+      aria-label={label}
       onPress={() => fakeBilling.setMode(FAKE_BILLING_MODES[nextIndex])}
       style={styles.tab}
     >
-      <Text style={styles.label}>{`Billing: ${mode}`}</Text>
+      <Text style={styles.label}>{label}</Text>
     </Pressable>
   );
 }

@@ -1,2 +1,7 @@
-// firebase-functions logs each callable request through the console.debug that it finds at import.
+// firebase-functions logs through the console methods that it finds at import: each callable request,
+// and each token of a revoked session, which tests send on purpose.
+const { warn } = console;
 console.debug = () => {};
+console.warn = (...values) => {
+  if (!/token (has been revoked|was rejected)/.test(values[0])) warn(...values);
+};

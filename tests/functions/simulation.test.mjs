@@ -3,12 +3,12 @@ import { after, test } from 'node:test';
 
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { startBackend } from '../../dev/backend/start-backend.mjs';
 import { checkSimulation } from '../../dev/simulation/model/check-simulation.mjs';
 import { runSimulation } from '../../dev/simulation/run-simulation.mjs';
 import { paymentKinds } from '../../functions/src/features.js';
+import { startTestBackend } from '../support/test-backend.mjs';
 
-const backend = await startBackend();
+const backend = await startTestBackend();
 after(() => backend.stop());
 const { db } = backend.context;
 const simulation = await runSimulation(backend, { seed: 1, operationCount: 80, concurrency: 8 });

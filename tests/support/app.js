@@ -11,12 +11,14 @@ import { listUnlabeledControls } from './accessibility';
 
 const TEST_DURATIONS = { pollIntervalMs: 300, cacheWriteDelayMs: 0 };
 
+const { fetch } = globalThis.testHost;
+
+let consoleUrl = process.env.TAMA_CONSOLE_URL;
 let runningServices = null;
 let launchCount = 0;
 
 /** Runs the dev backend's action `name`; see dev/backend/features/. */
 export async function runAction(name, params = {}) {
-  const { consoleUrl, fetch } = globalThis.testHost;
   const response = await fetch(`${consoleUrl}/actions/${name}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
@@ -84,6 +86,11 @@ export async function launchApp({ user, phoneState, durations, extraServices } =
   }
   return { phone, restartApp };
 }
+
+// Unless TAMA_CONSOLE_URL names a shared backend, the file gets its own.
+beforeAll(async () => {
+  consoleUrl ??= await (await fetch(process.env.TAMA_BACKEND_FACTORY_URL)).text();
+});
 
 // Every test also checks the controls of the screens that it leaves open, and every file its queries.
 afterEach(async () => {

@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 
-import { startBackend } from '../../dev/backend/start-backend.mjs';
-
-const GATEWAY_TIMEOUT_MS = 5000;
+import { startTestBackend } from './test-backend.mjs';
 
 /** This test file's own simulator, clock and Firestore project. */
-export const backend = await startBackend({ gatewayTimeoutMs: GATEWAY_TIMEOUT_MS });
+export const backend = await startTestBackend();
 export const { actions, context, simulator } = backend;
 
 afterEach(() => actions.resetClockAndModes());

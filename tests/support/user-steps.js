@@ -1,12 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { runAction } from './app';
 import { network } from './network';
 
-/** Presses the button named `name` once it is enabled. The last match is the one on top. */
-export async function pressButton(name, role = 'button') {
-  const matches = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(matches.at(-1));
+/** Resolves to the topmost enabled control with `role` and `label`. findByRole is twice as slow. */
+function findEnabledControl(label, role) {
+  return waitFor(() => {
+    const control = screen
+      .queryAllByLabelText(label)
+      .findLast(({ props }) => props.role === role && !props.accessibilityState?.disabled);
+    if (!control) throw new Error(`No enabled control has role ${role} and label ${label}`);
+    return control;
+  });
+}
+
+export async function pressButton(label, role = 'button') {
+  fireEvent.press(await findEnabledControl(label, role));
 }
 
 export function openTab(name) {
@@ -19,7 +28,7 @@ export async function typeText(label, text) {
 }
 
 export async function enterPin(pin) {
-  await screen.findAllByRole('button', { name: '0', disabled: false });
+  await findEnabledControl('0', 'button');
   const keys = Array.from(pin, (digit) => screen.getAllByLabelText(digit).at(-1));
   keys.forEach((key) => fireEvent.press(key));
 }
