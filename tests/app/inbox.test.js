@@ -115,6 +115,7 @@ describe('describeInboxItem', () => {
     ['payment_reversed', {}, '500 F refunded: Your payment to Koffi Yao was reversed.'],
     ['payment_reversed', { kind: 'data', dataMb: 200 }, '500 F refunded'],
     ['payment_reversed', { kind: 'data', dataMb: 200, amountXof: 0 }, '200 MB refunded'],
+    ['payment_reversed', { isRefundPending: true }, 'Refund of 500 F on its way'],
     ['payment_reversed', { kind: 'bank_topup' }, 'Credit of 500 F reversed'],
     ['late_charge_refund', {}, 'Refund of 500 F on its way'],
     ['money_requested', {}, 'Money request: Koffi Yao asks you for 500 F.'],

@@ -9,6 +9,14 @@ async function selectLoanOfTenThousand() {
   await pressButton(/^10,000/, 'radio');
 }
 
+async function borrowTenThousand(user) {
+  await selectLoanOfTenThousand();
+  await pressButton('Continue');
+  await pressButton('I have read and accept these terms', 'checkbox');
+  await pressButton(/^Borrow 10,000/);
+  await enterPin(user.pin);
+}
+
 function deferPayments() {
   return runAction('setGatewayMode', { gateway: 'money', mode: 'defer' });
 }
@@ -34,15 +42,21 @@ test('borrowing is disabled until the terms are accepted', async () => {
 test('accepting the terms and entering the PIN credits the wallet', async () => {
   const user = await createBorrower();
   await launchLoan(user);
-  await selectLoanOfTenThousand();
-  await pressButton('Continue');
 
-  await pressButton('I have read and accept these terms', 'checkbox');
-  await pressButton(/^Borrow 10,000/);
-  await enterPin(user.pin);
+  await borrowTenThousand(user);
 
   await screen.findByText('Loan received');
   expect(await getWalletBalance(user)).toBe(10_000);
+});
+
+test('a declined application says that the loan was not granted', async () => {
+  const user = await createBorrower();
+  await runAction('setGatewayMode', { gateway: 'money', mode: 'decline' });
+  await launchLoan(user);
+
+  await borrowTenThousand(user);
+
+  expect(await screen.findByText('Loan not granted')).toBeOnTheScreen();
 });
 
 test.each([

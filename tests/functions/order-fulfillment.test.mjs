@@ -122,6 +122,22 @@ test('a cancelled card order is refunded to the card and not to the wallet', asy
   assert.equal(await getWalletBalance(user), 50_000);
 });
 
+for (const [fundingSource, isRefundPending] of [
+  ['wallet', false],
+  ['card', true],
+]) {
+  test(`the notice of a cancelled ${fundingSource} order has isRefundPending ${isRefundPending}`, async () => {
+    const { user, orderId } = await createOrder({ fundingSource });
+    if (fundingSource === 'card') await actions.submitCheckoutPage({ transactionId: orderId });
+
+    await callAs(user, 'cancelOrder', { orderId });
+
+    const notifications = await listDocuments('notifications', user);
+    const { params } = notifications.find(({ type }) => type === 'payment_reversed');
+    assert.equal(params.isRefundPending, isRefundPending);
+  });
+}
+
 test('a shipped order cannot be cancelled', async () => {
   const { user, orderId } = await createOrder();
   await actions.advanceOrder({ orderId, state: 'shipped' });

@@ -6,6 +6,7 @@ import RetryTopupButton from './retry-topup-button';
 export default {
   bankTopup: {
     getTitle: () => t`Wallet topped up`,
+    getFailureTitle: () => t`Wallet not credited`,
     getRows: (transaction) => [{ label: t`Bank`, value: getCounterpartyName(transaction) }],
     Actions: RetryTopupButton,
   },

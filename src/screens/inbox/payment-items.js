@@ -53,7 +53,8 @@ function describeReversed(params) {
     return { icon: Undo2, tone: 'warning', title: t`Credit of ${value} reversed`, text };
   }
   const text = t`Your payment to ${name} was reversed.`;
-  return { icon: Undo2, tone: 'primary', title: t`${value} refunded`, text };
+  const title = params.isRefundPending ? t`Refund of ${value} on its way` : t`${value} refunded`;
+  return { icon: Undo2, tone: 'primary', title, text };
 }
 
 function describeLateCharge(params) {

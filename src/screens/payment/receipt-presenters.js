@@ -16,6 +16,8 @@ const DEFAULT_PRESENTER = {
     return transaction.direction === 'in' ? t`Received from ${name}` : t`Paid to ${name}`;
   },
 
+  getFailureTitle: () => t`Payment failed`,
+
   /** The rows, `{ label, value }`, above the date and the reference. */
   getRows(transaction) {
     const { direction, counterpartyMsisdn } = transaction;

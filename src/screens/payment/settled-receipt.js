@@ -58,10 +58,10 @@ export default function SettledReceipt({ transaction, isNew }) {
     isLive: true,
   });
 
-  const { getTitle, PrivateHighlight, Actions } = getReceiptPresenter(transaction);
+  const { getTitle, getFailureTitle, PrivateHighlight, Actions } = getReceiptPresenter(transaction);
   const titles = {
     succeeded: getTitle(transaction),
-    failed: t`Payment failed`,
+    failed: getFailureTitle(),
     reversed: t`Payment reversed`,
   };
   const footer = (

@@ -56,6 +56,7 @@ export default {
 
   applyLoan: {
     getTitle: () => t`Loan received`,
+    getFailureTitle: () => t`Loan not granted`,
     getRows: ({ counterparty, state, amountXof, details }) =>
       state === 'succeeded'
         ? [
