@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import QueryContent from '../../components/query-content';
 import ScreenLayout from '../../components/ui/screen-layout';
+import SkeletonDetails from '../../components/ui/skeleton-details';
 import { useIsBefore } from '../../hooks/use-deadline';
 import { useSession } from '../../hooks/use-runtime';
 import { getOpenCheckout } from '../checkout/checkout-session';
@@ -37,7 +38,7 @@ export default function ReceiptScreen({ navigation, route }) {
   if (intent) return <UnconfirmedReceipt intent={intent} isUnrecorded={isUnrecorded} />;
   return (
     <ScreenLayout title={t`Receipt`}>
-      <QueryContent query={query} />
+      <QueryContent query={query} skeleton={<SkeletonDetails />} />
     </ScreenLayout>
   );
 }

@@ -5,6 +5,7 @@ import { getMoneyRequestRevision, selectLatestCopy } from '../../api/record-revi
 import ConnectionNotice from '../../components/connection-notice';
 import QueryContent from '../../components/query-content';
 import ScreenLayout from '../../components/ui/screen-layout';
+import SkeletonDetails from '../../components/ui/skeleton-details';
 import { useIsBefore } from '../../hooks/use-deadline';
 import { useQuery } from '../../hooks/use-query';
 import { useRuntime, useUserId } from '../../hooks/use-runtime';
@@ -39,7 +40,7 @@ export default function RequestScreen({ route }) {
   if (moneyRequest) return <RequestDetails moneyRequest={moneyRequest} query={query} />;
   return (
     <ScreenLayout title={t`Money request`}>
-      <QueryContent query={query} />
+      <QueryContent query={query} skeleton={<SkeletonDetails />} />
     </ScreenLayout>
   );
 }

@@ -10,6 +10,7 @@ import IconBadge from '../../../components/ui/icon-badge';
 import ListRow from '../../../components/ui/list-row';
 import NoticeBanner from '../../../components/ui/notice-banner';
 import ScreenLayout from '../../../components/ui/screen-layout';
+import SkeletonDetails from '../../../components/ui/skeleton-details';
 import StateMessage from '../../../components/ui/state-message';
 import SurfaceCard from '../../../components/ui/surface-card';
 import ThemedIcon from '../../../components/ui/themed-icon';
@@ -110,7 +111,9 @@ export default function OrderQuote({ cart, address }) {
       title={t`Your order`}
       footer={total && <ActionButton label={t`Pay ${total}`} onPress={payOrder} />}
     >
-      <QueryContent query={lookup}>{renderQuote}</QueryContent>
+      <QueryContent query={lookup} skeleton={<SkeletonDetails />}>
+        {renderQuote}
+      </QueryContent>
     </ScreenLayout>
   );
 }

@@ -5,6 +5,7 @@ import { getOrderRevision, selectLatestCopy } from '../../../api/record-revision
 import ConnectionNotice from '../../../components/connection-notice';
 import QueryContent from '../../../components/query-content';
 import ScreenLayout from '../../../components/ui/screen-layout';
+import SkeletonDetails from '../../../components/ui/skeleton-details';
 import { useQuery } from '../../../hooks/use-query';
 import OrderDetails from './order-details';
 
@@ -15,7 +16,7 @@ export default function OrderScreen({ route }) {
   return (
     <ScreenLayout title={t`My order`} onRefresh={query.refresh}>
       {order && <ConnectionNotice queries={[query]} />}
-      <QueryContent query={{ ...query, data: order }}>
+      <QueryContent query={{ ...query, data: order }} skeleton={<SkeletonDetails />}>
         {() => <OrderDetails order={order} />}
       </QueryContent>
     </ScreenLayout>
