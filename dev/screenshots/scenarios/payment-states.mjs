@@ -146,3 +146,15 @@ export async function captureReversals(driver) {
     await pressButton('Terminé');
   }
 }
+
+export async function captureDailyCap(driver) {
+  const { actions, launchApp, pressButton, saveScreenshot, typeText, users } = driver;
+  const sender = await actions.createUser({ walletXof: 2_000_000 });
+  await actions.sendMoney({ sender, recipient: users.koffi, amountXof: 1_400_000 });
+  await launchApp({ user: sender });
+  await pressButton('Envoyer');
+  await pressButton(/^Koffi Yao/);
+  await typeText('Montant en francs', '200000');
+  await driver.waitForText(/plafond|limite/i);
+  await saveScreenshot('amount-daily-cap');
+}

@@ -77,6 +77,14 @@ const DETAIL_SCREENS = {
     parentText: 'Koffi Yao',
     openScreen: ({ pressButton }) => pressButton(/Commande livrée/),
   },
+  ticket: {
+    async openParent({ openTab, pressButtons }) {
+      await openTab('Portefeuille');
+      await pressButtons(['Tout voir', 'Pass et achats']);
+    },
+    parentText: 'Lagunes',
+    openScreen: ({ pressButtons }) => pressButtons([/Lagunes/, /^Voir mes billets/]),
+  },
   'order-review': {
     async openParent({ openTab, pressButton, pressButtons, typeText }) {
       await openTab('Marché');

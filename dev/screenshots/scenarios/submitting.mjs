@@ -53,3 +53,34 @@ export async function captureSignIn(driver) {
   await typeText('Code SMS', await actions.getLatestSmsCode(user));
   await saveScreenshot('sign-in-code');
 }
+
+export async function captureOrderCancellation(driver) {
+  const { actions, launchApp, openTab, pressButtons, saveScreenshot } = driver;
+  const user = await actions.createUser({ walletXof: 50_000 });
+  await actions.buyProducts({ userId: user.id, items: [{ productId: 'balafon-air', qty: 1 }] });
+  await launchApp({ user });
+  await openTab('Marché');
+  await pressButtons(['Mes commandes', /En préparation$/, 'Annuler la commande']);
+  await driver.suspendRequests('**/cancelOrder');
+  await pressButtons(['Oui, annuler la commande']);
+  await saveScreenshot('order-cancellation');
+}
+
+export async function captureRequestRefusal(driver) {
+  const { launchApp, pressButtons, saveScreenshot, users } = driver;
+  await launchApp({ user: users.awa });
+  await pressButtons([/^Notifications/, /demande/i, 'Refuser']);
+  await driver.suspendRequests('**/declineMoneyRequest');
+  await pressButtons([/^Oui/]);
+  await saveScreenshot('request-refusal');
+}
+
+export async function captureDisplayName(driver) {
+  const { launchApp, pressButtons, saveScreenshot, typeText, users } = driver;
+  await launchApp({ user: users.awa });
+  await pressButtons(['Profil', 'Informations personnelles', 'Modifier mon nom']);
+  await typeText('Nom', 'Tantie Awa');
+  await driver.suspendRequests(/Firestore\/Write/);
+  await pressButtons(['Enregistrer']);
+  await saveScreenshot('display-name');
+}

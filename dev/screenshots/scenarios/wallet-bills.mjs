@@ -115,3 +115,17 @@ export async function captureSmallPhoneInEnglish(driver) {
   await waitForText('Electricity topped up');
   await saveScreenshot('biller-tokens-dark-320');
 }
+
+export async function captureMeterCodes(driver) {
+  const { launchApp, openTab, pressButton, saveScreenshot, setConnected, users } = driver;
+  await launchApp({ user: users.awa });
+  await openTab('Portefeuille');
+  await pressButton('Mes codes de compteur');
+  await saveScreenshot('meter-codes');
+  await setConnected(false);
+  await saveScreenshot('meter-codes-offline');
+  await launchApp({ user: users.awa, isDark: true, width: 320, height: 640 });
+  await openTab('Portefeuille');
+  await pressButton('Mes codes de compteur');
+  await saveScreenshot('meter-codes-dark-320');
+}
