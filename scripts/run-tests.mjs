@@ -10,20 +10,31 @@ const JEST_PATH = 'node_modules/jest/bin/jest.js';
 // A worker often waits for the emulators, so one more than the cores keeps them busy.
 const WORKER_COUNT = Math.min(availableParallelism() + 1, 4);
 
-function runNodeTests(paths) {
+function getSuiteName(prefix) {
+  return prefix.split('/')[1];
+}
+
+function listTestFiles(prefix) {
+  const directory = `tests/${getSuiteName(prefix)}`;
+  return readdirSync(`${ROOT_DIRECTORY}${directory}`)
+    .map((fileName) => `${directory}/${fileName}`)
+    .filter((path) => path.startsWith(prefix) && path.includes('.test.'));
+}
+
+function runNodeTests(prefixes) {
   const options = [
     '--test-reporter=spec',
     '--test-force-exit',
     `--test-concurrency=${WORKER_COUNT}`,
   ];
-  return runCommand(process.execPath, ['--test', ...options, ...paths]);
+  return runCommand(process.execPath, ['--test', ...options, ...prefixes.flatMap(listTestFiles)]);
 }
 
 /** The acceptance checks share one backend, whose functions run in the Functions emulator. */
-async function runAcceptanceTests(paths, functionsEmulator) {
+async function runAcceptanceTests(prefixes, functionsEmulator) {
   const backend = await startBackend({ functionsEmulator });
   await backend.actions.seedCatalog();
-  const jestArguments = [JEST_PATH, '--runInBand', '--verbose', ...paths];
+  const jestArguments = [JEST_PATH, '--runInBand', '--verbose', ...prefixes];
   const exitCode = await runCommand(process.execPath, jestArguments, {
     environment: { TAMA_CONSOLE_URL: backend.consoleUrl },
   });
@@ -31,8 +42,8 @@ async function runAcceptanceTests(paths, functionsEmulator) {
   return exitCode;
 }
 
-async function runAppTests(paths) {
-  return runCommand(process.execPath, [JEST_PATH, `--maxWorkers=${WORKER_COUNT}`, ...paths], {
+async function runAppTests(prefixes) {
+  return runCommand(process.execPath, [JEST_PATH, `--maxWorkers=${WORKER_COUNT}`, ...prefixes], {
     environment: { TAMA_BACKEND_FACTORY_URL: await startBackendFactory() },
   });
 }
@@ -46,27 +57,23 @@ const SUITES = {
   app: runAppTests,
 };
 
-/** Returns the test files of `suiteName` whose path below tests/ starts with one of `prefixes`. */
-function listTestFiles(suiteName, prefixes) {
-  return readdirSync(`${ROOT_DIRECTORY}tests/${suiteName}`)
-    .filter((fileName) => fileName.includes('.test.'))
-    .map((fileName) => `tests/${suiteName}/${fileName}`)
-    .filter((path) => prefixes.some((prefix) => path.startsWith(`tests/${prefix}`)));
-}
-
+// An argument is a suite's name, or the start of a path below tests/ such as app/send.
 await runScript(async (addCleanup) => {
-  const prefixes = process.argv.length > 2 ? process.argv.slice(2) : [''];
-  const listSuiteNames = (somePrefixes) =>
-    Object.keys(SUITES).filter((name) => listTestFiles(name, somePrefixes).length > 0);
-  const unknownPrefix = prefixes.find((prefix) => listSuiteNames([prefix]).length === 0);
-  if (unknownPrefix) throw new SetupError(`No test file starts with tests/${unknownPrefix}.`);
+  const selectors = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+  const prefixes = selectors.map((selector) => `tests/${selector}`);
+  const unknownPrefix = prefixes.find(
+    (prefix) => !(getSuiteName(prefix) in SUITES) || listTestFiles(prefix).length === 0,
+  );
+  if (unknownPrefix)
+    throw new SetupError(`No suite has a test file that starts with ${unknownPrefix}.`);
 
-  const suiteNames = listSuiteNames(prefixes);
+  const selectPrefixes = (name) => prefixes.filter((prefix) => getSuiteName(prefix) === name);
+  const suiteNames = Object.keys(SUITES).filter((name) => selectPrefixes(name).length > 0);
   const hasFunctions = suiteNames.includes('acceptance');
   const emulators = await startEmulators(addCleanup, { hasFunctions });
   const failedSuites = [];
   for (const name of suiteNames) {
-    const exitCode = await SUITES[name](listTestFiles(name, prefixes), emulators);
+    const exitCode = await SUITES[name](selectPrefixes(name), emulators);
     if (exitCode !== 0) failedSuites.push(name);
   }
   console.log(
