@@ -53,20 +53,12 @@ export function getFundingLabel(fundingSource) {
   return FUNDING_LABELS[fundingSource]?.();
 }
 
-// The `counterparty` of these operations is in the language that the user had when paying.
-const PURCHASE_NAMES = {
-  buyPass: ({ pass }) => localizeText(pass.name),
-  buyTicket: ({ title }) => localizeText(title),
-  placeOrder: () => t`Tama Store`,
-  subscribeTv: ({ planName }) => localizeText(planName),
-};
-
-/** Returns the other party's name. A party without a registered name is shown by number. */
-export function getCounterpartyName({ counterparty, direction, operation, details }) {
-  const getPurchaseName = PURCHASE_NAMES[operation];
-  if (getPurchaseName && direction === 'out') return getPurchaseName(details);
-
-  const name = localizeText(counterparty);
+/**
+ * Returns the other party's name. `purchaseName` is `counterparty` in each language, if it has
+ * several. A party without a registered name is shown by number.
+ */
+export function getCounterpartyName({ counterparty, purchaseName }) {
+  const name = localizeText(purchaseName ?? counterparty);
   return name.startsWith('+225') ? formatMobileNumber(name) : name;
 }
 

@@ -239,3 +239,14 @@ test('an invalid month is refused', async () => {
 
   await assertRefused(callAs(user, 'getStatement', { month: '2027-13' }), 'INVALID_INPUT');
 });
+
+test('a purchase is named in both languages', async () => {
+  await actions.seedCatalog();
+  const user = await actions.createUser({ walletXof: 20_000 });
+  await actions.buyProducts({ userId: user.id, items: [{ productId: 'balafon-air', qty: 1 }] });
+
+  const { movements } = await fetchStatement(user, '2027-03');
+
+  const { counterparty } = movements.find(({ kind }) => kind === 'purchase');
+  assert.deepEqual(counterparty, { fr: 'Boutique Tama', en: 'Tama Store' });
+});

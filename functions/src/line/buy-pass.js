@@ -39,6 +39,7 @@ export const buyPassKind = {
       fundingSource: input.fundingSource,
       amountXof: getPassPrice(pass, context.clock.now()),
       counterparty: pass.name[user.language],
+      purchaseName: pass.name,
       details: { pass: getPassTerms(pass), isGift: lineFields.counterpartyMsisdn !== user.msisdn },
     };
   },

@@ -12,7 +12,8 @@ const LATE_SETTLEMENT_MS = 15 * SECOND_MS;
 
 /** Adds an inbox item of `type` about `transaction` for its owner. */
 export function createPaymentNotification(context, dbTransaction, type, transaction) {
-  const { id, userId, kind, counterparty, amountXof, dataMb = null, state } = transaction;
+  const { id, userId, kind, amountXof, dataMb = null, state } = transaction;
+  const counterparty = transaction.purchaseName ?? transaction.counterparty;
   // A reversal itself credits a wallet. Any other source waits for the partner's refund.
   const isRefundPending =
     transaction.refundState === 'pending' && transaction.fundingSource !== 'wallet';

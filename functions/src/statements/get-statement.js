@@ -48,8 +48,8 @@ function createMovement(userId, { createdAt, phase, entries }, transaction) {
   if (!transaction) return movement;
 
   const { kind, reference, state } = transaction;
-  const counterparty =
-    transaction.userId === userId ? transaction.counterparty : transaction.userName;
+  const payeeName = transaction.purchaseName ?? transaction.counterparty;
+  const counterparty = transaction.userId === userId ? payeeName : transaction.userName;
   // A failed payment's fee is part of the amount that its release returns, so it is not a fee paid.
   const feeXof = phase === 'reserve' && state !== 'failed' ? transaction.feeXof : 0;
   return { ...movement, feeXof, kind, counterparty, reference, state };

@@ -40,6 +40,7 @@ export const buyTicketKind = {
       fundingSource,
       amountXof: tier.priceXof * quantity,
       counterparty: title[user.language],
+      purchaseName: title,
       payeeAccount: getPartnerAccount(`organizer:${organizerId}`),
       details: {
         eventId,

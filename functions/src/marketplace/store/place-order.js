@@ -86,6 +86,7 @@ export const placeOrderKind = {
       fundingSource: input.fundingSource,
       amountXof: totalXof,
       counterparty: STORE_NAMES[user.language],
+      purchaseName: STORE_NAMES,
       payeeAccount: getPartnerAccount(STORE_SELLER_ID),
       details: { cartId, items, ...terms, delivery: input.address },
     });

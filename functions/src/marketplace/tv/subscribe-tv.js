@@ -42,6 +42,7 @@ export const subscribeTvKind = {
       ...OFFERING_QUOTE,
       amountXof: plan.priceXof,
       counterparty: planName[user.language],
+      purchaseName: planName,
       details: { planId, planName, offeringId, periodDays, imageUrl },
     };
   },
