@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createUser, launchApp, listDocuments, runAction } from '../support/app';
+import { createUser, getWalletBalance, launchApp, listDocuments, runAction } from '../support/app';
 import { network } from '../support/network';
 import {
   enterPin,
@@ -207,6 +207,20 @@ test('a declined send says that nothing was charged', async () => {
   expect(
     await screen.findByText('The payment was declined. Nothing was charged.'),
   ).toBeOnTheScreen();
+});
+
+test('a declined send that is tried again from its receipt debits once', async () => {
+  const { user, recipient } = await launchWithRecipient();
+  await runAction('setGatewayMode', { gateway: 'money', mode: 'decline' });
+  await sendMoney(recipient, '2000', user.pin);
+  await screen.findByText('Payment failed');
+  await runAction('setGatewayMode', { gateway: 'money', mode: 'approve' });
+
+  await pressButton('Try again');
+  await enterPin(user.pin);
+
+  await screen.findByText('Sent to Koffi Yao');
+  expect(await getWalletBalance(user)).toBe(2980);
 });
 
 test('a pending send settles through the poll when its callback is lost', async () => {

@@ -7,6 +7,7 @@ export default {
   bankTopup: {
     getTitle: () => t`Wallet topped up`,
     getFailureTitle: () => t`Wallet not credited`,
+    isRetryable: false,
     getRows: (transaction) => [{ label: t`Bank`, value: getCounterpartyName(transaction) }],
     Actions: RetryTopupButton,
   },

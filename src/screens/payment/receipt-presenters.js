@@ -18,6 +18,9 @@ const DEFAULT_PRESENTER = {
 
   getFailureTitle: () => t`Payment failed`,
 
+  /** Whether a failed receipt offers to submit the same intent again. */
+  isRetryable: true,
+
   /** The rows, `{ label, value }`, above the date and the reference. */
   getRows(transaction) {
     const { direction, counterpartyMsisdn } = transaction;

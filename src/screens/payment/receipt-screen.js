@@ -15,10 +15,11 @@ import { useReceipt } from './use-receipt';
 
 /**
  * Route params: one of `transaction`, `transactionId` and `requestId`, and optionally `isNew`.
- * `isAfterCheckout` means that the user has just left the payment's hosted page.
+ * `isAfterCheckout` means that the user has just left the payment's hosted page. `submittedIntent`
+ * lets the user repeat a payment that has failed.
  */
 export default function ReceiptScreen({ navigation, route }) {
-  const { isNew, isAfterCheckout } = route.params;
+  const { isNew, isAfterCheckout, submittedIntent } = route.params;
   const { transaction, query, hasPolled, isUnrecorded } = useReceipt(route.params);
   const intent = useSession(({ intents }) => intents[route.params.requestId]);
 
@@ -34,7 +35,11 @@ export default function ReceiptScreen({ navigation, route }) {
   const needsAuthorization = isCheckoutOpen && (isAfterCheckout ? hasPolled : !isNew);
   if (needsAuthorization) return <AuthorizationReceipt transaction={transaction} />;
   if (transaction?.state === 'pending') return <PendingReceipt transaction={transaction} />;
-  if (transaction) return <SettledReceipt transaction={transaction} isNew={isNew} />;
+  if (transaction) {
+    return (
+      <SettledReceipt transaction={transaction} isNew={isNew} submittedIntent={submittedIntent} />
+    );
+  }
   if (intent) return <UnconfirmedReceipt intent={intent} isUnrecorded={isUnrecorded} />;
   return (
     <ScreenLayout title={t`Receipt`}>

@@ -9,7 +9,7 @@ import NoticeBanner from '../../components/ui/notice-banner';
 import ScreenLayout from '../../components/ui/screen-layout';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-query';
-import { useRuntime, useStatus } from '../../hooks/use-runtime';
+import { useIsOnline, useRuntime, useStatus } from '../../hooks/use-runtime';
 import OutcomeHero from './outcome-hero';
 import ReceiptCard from './receipt-card';
 import { getReceiptPresenter } from './receipt-presenters';
@@ -39,8 +39,22 @@ function ResumeButton({ intent, refreshBalance }) {
   );
 }
 
+/** Opens the review sheet for `intent` again. A failed payment is final, so it gets a new request id. */
+function RetryButton({ intent }) {
+  const { payments } = useRuntime();
+  const isOnline = useIsOnline();
+  return (
+    <ActionButton
+      variant="secondary"
+      label={t`Try again`}
+      isDisabled={!isOnline}
+      onPress={() => payments.requestPayment(intent)}
+    />
+  );
+}
+
 /** The receipt of a succeeded, failed or reversed Transaction. `isNew` is true right after paying. */
-export default function SettledReceipt({ transaction, isNew }) {
+export default function SettledReceipt({ transaction, isNew, submittedIntent }) {
   const navigation = useNavigation();
   const { device } = useRuntime();
   const cardRef = useRef(null);
@@ -58,25 +72,34 @@ export default function SettledReceipt({ transaction, isNew }) {
     isLive: true,
   });
 
-  const { getTitle, getFailureTitle, PrivateHighlight, Actions } = getReceiptPresenter(transaction);
+  const { getTitle, getFailureTitle, isRetryable, PrivateHighlight, Actions } =
+    getReceiptPresenter(transaction);
   const titles = {
     succeeded: getTitle(transaction),
     failed: getFailureTitle(),
     reversed: t`Payment reversed`,
   };
+
+  function renderFirstAction() {
+    if (state === 'failed' && isRetryable && submittedIntent) {
+      return <RetryButton intent={submittedIntent} />;
+    }
+    if (isNewTopUp && suspendedIntent) {
+      return <ResumeButton intent={suspendedIntent} refreshBalance={balance.refresh} />;
+    }
+    return (
+      <ActionButton
+        variant="secondary"
+        icon={Share2}
+        label={t`Share the receipt`}
+        isLoading={sharing.isRunning}
+        onPress={sharing.run}
+      />
+    );
+  }
   const footer = (
     <>
-      {isNewTopUp && suspendedIntent ? (
-        <ResumeButton intent={suspendedIntent} refreshBalance={balance.refresh} />
-      ) : (
-        <ActionButton
-          variant="secondary"
-          icon={Share2}
-          label={t`Share the receipt`}
-          isLoading={sharing.isRunning}
-          onPress={sharing.run}
-        />
-      )}
+      {renderFirstAction()}
       <ActionButton label={t`Done`} onPress={navigation.goBack} />
     </>
   );

@@ -50,7 +50,8 @@ export function usePaymentSubmission(intent) {
       payments.closePrompt(transaction);
       const params = transaction ? { transaction } : { requestId: payment.requestId };
       if (getOpenCheckout(transaction)) resetToScreen(navigation, 'Checkout', params);
-      else resetToScreen(navigation, 'Receipt', { ...params, isNew: true });
+      else
+        resetToScreen(navigation, 'Receipt', { ...params, isNew: true, submittedIntent: payment });
     } catch (error) {
       if (isSheetOpen()) await handleRefusal(error);
       throw error;

@@ -57,6 +57,7 @@ export default {
   applyLoan: {
     getTitle: () => t`Loan received`,
     getFailureTitle: () => t`Loan not granted`,
+    isRetryable: false,
     getRows: ({ counterparty, state, amountXof, details }) =>
       state === 'succeeded'
         ? [
