@@ -38,7 +38,51 @@ const PAYMENTS = {
       await enterPin(user.pin);
     },
   },
+  tv: {
+    gateway: 'operator',
+    async submit({ enterPin, openTab, pressButtons }, user) {
+      await openTab('Marché');
+      await pressButtons(['TV et VOD', /^Tama TV Essentiel/, /^S’abonner/]);
+      await enterPin(user.pin);
+    },
+  },
+  'top-up': {
+    gateway: 'operator',
+    async submit({ enterPin, pressButton, typeText }, user) {
+      await pressButton('Recharger');
+      await typeText('Montant en francs', '500');
+      await pressButton(/^Acheter 500/);
+      await enterPin(user.pin);
+    },
+  },
+  'line-transfer': {
+    gateway: 'operator',
+    async submit({ pressButton, pressButtons, typeText }) {
+      await pressButton('Transférer');
+      await typeText('Nom ou numéro', '0700000002');
+      await pressButton(/07 00 00 00 02/);
+      await typeText('Montant en francs', '500');
+      await pressButtons(['Continuer', /^Confirmer/]);
+    },
+  },
+  repayment: {
+    gateway: 'money',
+    async createUser(actions) {
+      const user = await actions.createBorrower({ walletXof: 50_000 });
+      await actions.applyLoan({ userId: user.id });
+      return user;
+    },
+    async submit({ enterPin, openTab, pressButtons }, user) {
+      await openTab('Portefeuille');
+      await pressButtons(['Prêt', /^Rembourser/]);
+      await enterPin(user.pin);
+    },
+  },
 };
+
+function createPayer(actions) {
+  return actions.createUser({ walletXof: 50_000 });
+}
 
 export async function captureBiometrics(driver) {
   const { actions, enterPin, launchApp, pressButton, pressButtons, saveScreenshot } = driver;
@@ -98,18 +142,20 @@ export async function captureLostReply(driver) {
 
 export async function capturePendingAndFailed(driver) {
   const { actions, launchApp, saveScreenshot, waitForText } = driver;
-  for (const [name, { gateway, submit }] of Object.entries(PAYMENTS)) {
-    const user = await actions.createUser({ walletXof: 50_000 });
+  for (const [name, { gateway, createUser = createPayer, submit }] of Object.entries(PAYMENTS)) {
+    await actions.resetClockAndModes();
+    const user = await createUser(actions);
     await actions.setLineBalances({ msisdn: user.msisdn, airtimeXof: 1000 });
     await actions.setGatewayMode({ gateway, mode: 'defer' });
     await launchApp({ user });
     await submit(driver, user);
     await waitForText('Inutile de recommencer');
     await saveScreenshot(`${name}-pending`);
-    const [{ id }] = await actions.listUserDocuments({
+    const transactions = await actions.listUserDocuments({
       collection: 'transactions',
       userId: user.id,
     });
+    const { id } = transactions.find(({ state }) => state === 'pending');
     await actions.resolvePayment({ correlationId: id, isApproved: false });
     await waitForText('Paiement échoué');
     await saveScreenshot(`${name}-failed`);
