@@ -1,14 +1,12 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import {
-  deleteDoc,
   disableNetwork,
   doc,
   enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
-  setDoc,
-  writeBatch,
+  runTransaction,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
@@ -22,7 +20,7 @@ import { createKeyedQueue } from './keyed-queue';
  */
 export function createApi({ firebase, durations, onReachability, onServerTime }) {
   const { auth, db, functions } = firebase;
-  const enqueueRead = createKeyedQueue();
+  const enqueueRequest = createKeyedQueue();
 
   /** Firebase Auth signs the user out if this lookup shows that the session is revoked. */
   async function checkRevocation() {
@@ -68,7 +66,7 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
     const readFromServer = descriptor.path ? getDocFromServer : getDocsFromServer;
     const readTarget = () => runRequest(() => readFromServer(toFirestoreTarget(db, descriptor)));
     // Firestore answers a read from an identical one in flight, whose data can predate a payment.
-    return readSnapshot(await enqueueRead(JSON.stringify(descriptor), readTarget));
+    return readSnapshot(await enqueueRequest(JSON.stringify(descriptor), readTarget));
   }
 
   /** Listens to a descriptor. A snapshot that the server has not confirmed never reaches `onData`. */
@@ -100,20 +98,31 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
     };
   }
 
+  /**
+   * Commits the writes of `addWrites(transaction)` after the earlier ones. Outside a transaction, the
+   * SDK shows a write to listeners as the whole document if it has not received that document yet.
+   */
+  function commitWrites(addWrites) {
+    const commit = () =>
+      runTransaction(db, async (transaction) => addWrites(transaction), { maxAttempts: 1 });
+    return enqueueRequest('write', () => runRequest(commit));
+  }
+
+  /** Merges `data` into every document of `paths` in one commit. */
+  function mergeDocuments(paths, data) {
+    return commitWrites((transaction) => {
+      for (const path of paths) transaction.set(doc(db, path), data, { merge: true });
+    });
+  }
+
   return {
     callFunction,
     checkRevocation,
     fetchQuery,
     watchQuery,
-    mergeDocument: (path, data) => runRequest(() => setDoc(doc(db, path), data, { merge: true })),
-    deleteDocument: (path) => runRequest(() => deleteDoc(doc(db, path))),
-
-    /** Merges `data` into every document of `paths` in one commit. */
-    mergeDocuments(paths, data) {
-      const batch = writeBatch(db);
-      paths.forEach((path) => batch.set(doc(db, path), data, { merge: true }));
-      return runRequest(() => batch.commit());
-    },
+    mergeDocuments,
+    mergeDocument: (path, data) => mergeDocuments([path], data),
+    deleteDocument: (path) => commitWrites((transaction) => transaction.delete(doc(db, path))),
 
     /** Resolves to the user id. */
     async signInWithToken(token) {

@@ -4,7 +4,7 @@ export async function captureFavorite(driver) {
   await pressButtons(['Envoyer', 'Modifier', 'Ajouter un favori']);
   await typeText('Nom', 'Tantie Adjoua');
   await typeText('Numéro de mobile', '0707123456');
-  await driver.suspendRequests(/Firestore\/Write/);
+  await driver.suspendRequests(/documents:commit/);
   await pressButtons(['Enregistrer']);
   await saveScreenshot('favorite');
   await waitForText('trop lent');
@@ -80,7 +80,7 @@ export async function captureDisplayName(driver) {
   await launchApp({ user: users.awa });
   await pressButtons(['Profil', 'Informations personnelles', 'Modifier mon nom']);
   await typeText('Nom', 'Tantie Awa');
-  await driver.suspendRequests(/Firestore\/Write/);
+  await driver.suspendRequests(/documents:commit/);
   await pressButtons(['Enregistrer']);
   await saveScreenshot('display-name');
 }
