@@ -25,6 +25,17 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 beforeEach(cleanupAsync);
 beforeEach(resetNetwork);
 
+// An error boundary or a library can log a defect that no assertion of the test sees.
+const consoleProblems = [];
+for (const level of ['error', 'warn']) {
+  const logValues = console[level];
+  console[level] = (...values) => {
+    consoleProblems.push(String(values[0]));
+    logValues(...values);
+  };
+}
+afterEach(() => expect(consoleProblems.splice(0)).toEqual([]));
+
 // React's development build records a stack for each element; jest's limit of 100 frames is costly.
 Error.stackTraceLimit = 10;
 
