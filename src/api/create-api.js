@@ -103,9 +103,9 @@ export function createApi({ firebase, durations, onReachability, onServerTime })
    * SDK shows a write to listeners as the whole document if it has not received that document yet.
    */
   function commitWrites(addWrites) {
-    const commit = () =>
+    const sendCommit = () =>
       runTransaction(db, async (transaction) => addWrites(transaction), { maxAttempts: 1 });
-    return enqueueRequest('write', () => runRequest(commit));
+    return enqueueRequest('write', () => runRequest(sendCommit));
   }
 
   /** Merges `data` into every document of `paths` in one commit. */
