@@ -95,10 +95,12 @@ test('a declined purchase returns the money and activates nothing', async () => 
   assert.deepEqual(await describeSubscriptions(user), []);
 });
 
-test('a purchase whose gateway hangs stays pending and activates nothing', async () => {
+test('a purchase whose gateway hangs stays pending and activates nothing', async (testContext) => {
   setGatewayMode('operator', 'hang');
 
   const { user, transaction } = await createSubscriber();
+  // Left pending, it would be logged as unresolved by a later test's reconciliation.
+  testContext.after(() => actions.resolvePayment({ correlationId: transaction.id }));
 
   assert.equal(transaction.state, 'pending');
   assert.deepEqual(await describeSubscriptions(user), []);
